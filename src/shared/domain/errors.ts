@@ -1,0 +1,15 @@
+export const OFFLINE_MESSAGE = "You're offline; try again when connected.";
+
+/** An expected failure: `message` is for developers, and `userMessage` for the painter. */
+export class UserFacingError extends Error {
+  readonly userMessage: string;
+
+  constructor(message: string, userMessage: string) {
+    super(message);
+    this.userMessage = userMessage;
+  }
+}
+
+export function getUserMessage(error: unknown, fallbackMessage: string): string {
+  return error instanceof UserFacingError ? error.userMessage : fallbackMessage;
+}
