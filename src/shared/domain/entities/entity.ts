@@ -22,3 +22,8 @@ export type Entity = z.infer<typeof entitySchema>;
 export function createEntityFields(id: string): Entity {
   return { id, updatedAt: EPOCH, deleted: false };
 }
+
+/** Now, or one millisecond past `previous` when the clock is behind it. */
+export function getNextUpdatedAt(previous: string, now: Date): string {
+  return new Date(Math.max(now.getTime(), Date.parse(previous) + 1)).toISOString();
+}

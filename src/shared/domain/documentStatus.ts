@@ -1,0 +1,57 @@
+import type { CalendarDate } from './calendarDate';
+import type { DocumentSummary } from './documentSummary';
+import type { Document } from './entities/document';
+
+export type DocumentStatus = Document['status'] | 'converted' | 'paid';
+
+export type DisplayStatus = DocumentStatus | 'overdue';
+
+/** A summary with everything that follows from its payments, invoices and customer. */
+export interface DocumentListItem extends Omit<DocumentSummary, 'status'> {
+  status: DocumentStatus;
+  customerName: string | null;
+  amountPaid: number;
+  /** Negative when two phones recorded more than the total between them. */
+  balanceDue: number;
+  convertedInvoiceId: string | null;
+  searchText: string;
+}
+
+export const STATUS_LABELS: Record<DisplayStatus, string> = {
+  draft: 'Draft',
+  sent: 'Sent',
+  accepted: 'Accepted',
+  declined: 'Declined',
+  converted: 'Converted',
+  paid: 'Paid',
+  overdue: 'Overdue',
+};
+
+export function isAwaitingPayment(item: DocumentListItem): boolean {
+  return item.type === 'invoice' && item.status === 'sent';
+}
+
+export function isAwaitingAnswer(item: DocumentListItem): boolean {
+  return item.type === 'quote' && item.status === 'sent';
+}
+
+export function isOverdue(item: DocumentListItem, today: CalendarDate): boolean {
+  return isAwaitingPayment(item) && item.dueDate !== null && item.dueDate < today;
+}
+
+/** An expired quote can still be accepted. */
+export function isExpired(item: DocumentListItem, today: CalendarDate): boolean {
+  const isOpen = item.status === 'draft' || item.status === 'sent';
+  return isOpen && item.validUntil !== null && item.validUntil < today;
+}
+
+export function getDisplayStatus(item: DocumentListItem, today: CalendarDate): DisplayStatus {
+  return isOverdue(item, today) ? 'overdue' : item.status;
+}
+
+export function getDocumentTitle(document: Pick<Document, 'type' | 'isEstimate'>): string {
+  if (document.type === 'invoice') {
+    return 'Invoice';
+  }
+  return document.isEstimate ? 'Estimate' : 'Quote';
+}

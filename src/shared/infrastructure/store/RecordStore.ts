@@ -1,0 +1,162 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import {
+  COLLECTION_NAMES,
+  COLLECTION_SCHEMAS,
+  type CollectionName,
+  type Collections,
+  type Records,
+} from '../../domain/collections';
+import type { DocumentIndex } from '../../domain/DocumentIndex';
+import { BUSINESS_ID, type Business } from '../../domain/entities/business';
+import { RATES_ID, type Rates } from '../../domain/entities/rates';
+import { UserFacingError } from '../../domain/errors';
+import type { Clock, KeyValueStorage, Unsubscribe } from '../../domain/services';
+import { commitTransaction } from './commitTransaction';
+import { JsonStorage } from './JsonStorage';
+import { STATE_KIND, type LocalState } from './LocalState';
+import { RecordCache, type CachedCollectionName } from './RecordCache';
+import { Transaction } from './Transaction';
+
+export interface StoreChange {
+  collections: CollectionName[];
+  stateIds: string[];
+}
+
+type StoreListener = (change: StoreChange) => Promise<unknown> | void;
+
+export interface StoreOptions {
+  storage: KeyValueStorage;
+  clock: Clock;
+  /** Business, Rates and the built-ins. Each is read in place of a record that was never stored. */
+  defaultRecords: Partial<Collections>;
+}
+
+/** Counts the transactions that wrote a record, so that a backup knows whether it is current. */
+export const CHANGE_COUNT_STATE: LocalState<number> = {
+  id: 'changeCount',
+  schema: z.int(),
+  defaultValue: 0,
+};
+
+/** The repository of every collection. Reads include deleted records. Open it with `openStore`. */
+export class RecordStore {
+  private readonly enqueue = pLimit(1);
+  private readonly listeners = new Set<StoreListener>();
+  private readonly storage: JsonStorage;
+  private readonly cache: RecordCache;
+  private readonly clock: Clock;
+
+  constructor(options: StoreOptions, keys: string[]) {
+    this.storage = new JsonStorage(options.storage, keys, () =>
+      this.notifyListeners({ collections: [], stateIds: [] }),
+    );
+    this.cache = new RecordCache(this.storage, options.defaultRecords);
+    this.clock = options.clock;
+  }
+
+  /** Leaves out ids that are missing or unreadable. */
+  async findRecords<Name extends CollectionName>(
+    name: Name,
+    ids: readonly string[],
+  ): Promise<Records[Name][]> {
+    if (name === 'documents') {
+      return this.storage.readValues(name, ids, COLLECTION_SCHEMAS[name]);
+    }
+    const records = await this.cache.getCollection(name as CachedCollectionName);
+    return ids.flatMap(id => records.get(id) ?? []) as Records[Name][];
+  }
+
+  async findRecord<Name extends CollectionName>(
+    name: Name,
+    id: string,
+  ): Promise<Records[Name] | null> {
+    const [record] = await this.findRecords(name, [id]);
+    return record ?? null;
+  }
+
+  async getRecord<Name extends CollectionName>(name: Name, id: string): Promise<Records[Name]> {
+    const record = await this.findRecord(name, id);
+    if (!record) {
+      throw new UserFacingError(
+        `getRecord: no readable record in collection "${name}" with id "${id}"`,
+        "This couldn't be read from your phone. If it's in your backup, Restore brings it back.",
+      );
+    }
+    return record;
+  }
+
+  /** Default records come first, in their given order. */
+  async listRecords<Name extends CachedCollectionName>(name: Name): Promise<Records[Name][]> {
+    return [...(await this.cache.getCollection(name)).values()];
+  }
+
+  listDocumentIds(): string[] {
+    return this.storage.listIds('documents');
+  }
+
+  /** The records found unreadable so far that nothing has replaced. */
+  listUnreadableRecords(): { collection: CollectionName; id: string }[] {
+    return COLLECTION_NAMES.flatMap(collection =>
+      this.storage.listUnreadableIds(collection).map(id => ({ collection, id })),
+    );
+  }
+
+  getBusiness(): Promise<Business> {
+    return this.getRecord('business', BUSINESS_ID);
+  }
+
+  getRates(): Promise<Rates> {
+    return this.getRecord('rates', RATES_ID);
+  }
+
+  getDocumentIndex(): Promise<DocumentIndex> {
+    return this.cache.getDocumentIndex();
+  }
+
+  async getState<Value>(state: LocalState<Value>): Promise<Value> {
+    const [value] = await this.storage.readValues(STATE_KIND, [state.id], state.schema);
+    return value ?? state.defaultValue;
+  }
+
+  setState<Value>(state: LocalState<Value>, value: Value): Promise<void> {
+    return this.runTransaction(transaction => transaction.setState(state, value));
+  }
+
+  saveRecord<Name extends CollectionName>(name: Name, record: Records[Name]): Promise<void> {
+    return this.runTransaction(transaction => transaction.saveRecord(name, record));
+  }
+
+  /**
+   * Runs `operation` while no other transaction runs, then commits its writes atomically.
+   * Resolves after the listeners have. `operation` must not start another transaction.
+   */
+  async runTransaction<Result>(
+    operation: (transaction: Transaction) => Result | Promise<Result>,
+  ): Promise<Result> {
+    const transaction = new Transaction();
+    const result = await this.enqueue(async () => {
+      const operationResult = await operation(transaction);
+      if (transaction.recordWrites.length > 0) {
+        transaction.setState(CHANGE_COUNT_STATE, (await this.getState(CHANGE_COUNT_STATE)) + 1);
+      }
+      await commitTransaction(this.storage, this.cache, transaction, this.clock.getNow());
+      return operationResult;
+    });
+    await this.notifyListeners({
+      collections: [...new Set(transaction.recordWrites.map(write => write.collection))],
+      stateIds: transaction.stateEntries.map(entry => entry.id),
+    });
+    return result;
+  }
+
+  /** `listener` runs after each transaction, and when a record is found unreadable. */
+  subscribe(listener: StoreListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private async notifyListeners(change: StoreChange): Promise<void> {
+    await Promise.all([...this.listeners].map(listener => listener(change)));
+  }
+}
