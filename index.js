@@ -1,0 +1,14 @@
+import 'react-native-get-random-values';
+import './global.css';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/shared/infrastructure/native/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
