@@ -15,13 +15,11 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'osx-bin/hermesc' : 'linux64-bin/hermesc',
 );
 
-/** On failure, the thrown error holds the command's output. */
 function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, {
     cwd: PROJECT_ROOT,
     env: { API_BASE_URL: PLACEHOLDER_API_BASE_URL, ...process.env },
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: 'inherit',
   });
 }
 
@@ -36,7 +34,8 @@ function assertNoDevelopmentSources(sourceMapPath: string): void {
   }
 }
 
-function buildBytecode(platform: 'android' | 'ios'): void {
+/** Returns the path of the bytecode file. */
+function buildBytecode(platform: string): string {
   const bundlePath = path.join(BUILD_DIRECTORY, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = path.join(BUILD_DIRECTORY, `${platform}.hbc`);
@@ -56,9 +55,7 @@ function buildBytecode(platform: 'android' | 'ios'): void {
 
   const hermescOptions = ['-O', '-output-source-map', '-emit-binary', '-w'];
   runCommand(HERMESC_PATH, [...hermescOptions, '-out', bytecodePath, bundlePath]);
-
-  const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(2);
-  console.log(`${path.relative(PROJECT_ROOT, bytecodePath)}: ${megabytes} MB`);
+  return bytecodePath;
 }
 
 function generateNativeCode(): void {
@@ -70,10 +67,13 @@ function generateNativeCode(): void {
     '--targetPlatform=all',
     `--outputPath=${outputDirectory}`,
   ]);
-  console.log(`${path.relative(PROJECT_ROOT, outputDirectory)}: generated`);
 }
 
 mkdirSync(BUILD_DIRECTORY, { recursive: true });
 generateNativeCode();
-buildBytecode('android');
-buildBytecode('ios');
+const bytecodePaths = ['android', 'ios'].map(buildBytecode);
+
+for (const bytecodePath of bytecodePaths) {
+  const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(2);
+  console.log(`${path.relative(PROJECT_ROOT, bytecodePath)}: ${megabytes} MB`);
+}
