@@ -1,20 +1,32 @@
 import { z } from 'zod';
-import { LINE_KINDS, UNITS } from './lineItem';
+import { LINE_KINDS, lineItemSchema, UNITS } from './lineItem';
+import { PRESET_CATEGORIES } from './presetCategory';
 
-export const QUANTITY_BASES = [
+/** Areas and lengths. They follow from the dimensions, and can be typed over. */
+export const SIZE_BASES = [
   'wallArea',
+  'upperWallArea',
   'buildingWallArea',
-  'floorArea',
   'faceArea',
+  'floorArea',
   'perimeter',
-  'doorCount',
-  'windowCount',
-  'workUnitCount',
 ] as const;
 
-export const SURFACES = ['walls', 'ceiling', 'trim', 'doors'] as const;
+export const COUNT_BASES = ['doorCount', 'windowCount', 'workUnitCount'] as const;
 
-export const measurementsSchema = z.object({
+export const QUANTITY_BASES = [...SIZE_BASES, ...COUNT_BASES] as const;
+
+export const SURFACES = [
+  'walls',
+  'ceiling',
+  'trim',
+  'doors',
+  'boxes',
+  'railing',
+  'secondSide',
+] as const;
+
+const measurementsSchema = z.object({
   lengthFeet: z.number(),
   widthFeet: z.number(),
   heightFeet: z.number(),
@@ -26,9 +38,16 @@ export const measurementsSchema = z.object({
   coatCount: z.number(),
 });
 
+/** What the painter enters on the measurement sheet. */
+export const measurementInputSchema = z.object({
+  measurements: measurementsSchema,
+  basisOverrides: z.partialRecord(z.enum(SIZE_BASES), z.number()),
+  surfaces: z.array(z.enum(SURFACES)),
+});
+
 const quantityRuleSchema = z.object({
   basis: z.enum(QUANTITY_BASES),
-  /** `null` means the `sqftPerGallon` of Rates. */
+  /** Divides a size and multiplies a count. For a size, `null` means `sqftPerGallon` of Rates. */
   rate: z.number().positive().nullable(),
   isPerCoat: z.boolean(),
 });
@@ -46,15 +65,34 @@ export const workItemSchema = z.object({
   surface: z.enum(SURFACES).nullable(),
 });
 
+const measuredItemSchema = workItemSchema.extend(
+  lineItemSchema.pick({ unitPrice: true, product: true, color: true, sheen: true }).shape,
+);
+
 /** All that measuring a section again needs, independent of later preset and rate edits. */
 export const sectionMeasurementSchema = z.object({
-  measurements: measurementsSchema,
-  basisOverrides: z.partialRecord(z.enum(QUANTITY_BASES), z.number()),
-  surfaces: z.array(z.enum(SURFACES)),
+  input: measurementInputSchema,
+  /** `false` after "Add without measuring", when `input` holds the preset's defaults. */
+  isMeasured: z.boolean(),
+  category: z.enum(PRESET_CATEGORIES),
+  workUnitLabel: z.string(),
   sqftPerGallon: z.number().positive(),
-  items: z.array(workItemSchema.extend({ unitPrice: z.number().nonnegative() })),
+  items: z.array(measuredItemSchema),
+  /** The items that were given a line. One whose line has left the section gets no other. */
+  insertedItemIds: z.array(z.string()),
 });
 
+export type SizeBasis = (typeof SIZE_BASES)[number];
+export type CountBasis = (typeof COUNT_BASES)[number];
+export type QuantityBasis = SizeBasis | CountBasis;
+export type Surface = (typeof SURFACES)[number];
 export type Measurements = z.infer<typeof measurementsSchema>;
+export type MeasurementInput = z.infer<typeof measurementInputSchema>;
 export type QuantityRule = z.infer<typeof quantityRuleSchema>;
+export type WorkItem = z.infer<typeof workItemSchema>;
+export type MeasuredItem = z.infer<typeof measuredItemSchema>;
 export type SectionMeasurement = z.infer<typeof sectionMeasurementSchema>;
+
+export function isCountBasis(basis: QuantityBasis): basis is CountBasis {
+  return COUNT_BASES.some(countBasis => countBasis === basis);
+}

@@ -1,21 +1,8 @@
 import { z } from 'zod';
 import { entitySchema } from './entity';
-import { measurementsSchema, SURFACES, workItemSchema } from './measurement';
-
-export const PRESET_CATEGORIES = [
-  'interiorRoom',
-  'fullInterior',
-  'ceilings',
-  'trimAndDoors',
-  'exterior',
-  'cabinets',
-  'decksAndFences',
-  'drywallPrep',
-  'wallpaperRemoval',
-  'commercialRepaint',
-  'touchUps',
-  'generalLabor',
-] as const;
+import { measurementInputSchema, workItemSchema } from './measurement';
+import { PRESET_CATEGORIES } from './presetCategory';
+import type { Rates } from './rates';
 
 export const RATE_SOURCES = ['labor', 'prep', 'paint', 'fixed'] as const;
 
@@ -29,11 +16,25 @@ export const presetSchema = entitySchema.extend({
   category: z.enum(PRESET_CATEGORIES),
   items: z.array(presetItemSchema),
   clauseIds: z.array(z.string()),
-  defaultMeasurements: measurementsSchema,
-  defaultSurfaces: z.array(z.enum(SURFACES)),
+  defaultInput: measurementInputSchema,
+  /** What `workUnitCount` counts, in the plural, such as "Drawers". */
+  workUnitLabel: z.string(),
   builtIn: z.boolean(),
 });
 
-export type PresetCategory = (typeof PRESET_CATEGORIES)[number];
+export type RateSource = (typeof RATE_SOURCES)[number];
 export type PresetItem = z.infer<typeof presetItemSchema>;
 export type Preset = z.infer<typeof presetSchema>;
+
+export function getUnitPrice(
+  { rateSource, fixedPrice }: Pick<PresetItem, 'rateSource' | 'fixedPrice'>,
+  rates: Rates,
+): number {
+  const unitPrices = {
+    labor: rates.laborPerHour,
+    prep: rates.prepPerHour,
+    paint: rates.paintPerGallon,
+    fixed: fixedPrice ?? 0,
+  };
+  return unitPrices[rateSource];
+}

@@ -1,0 +1,81 @@
+import {
+  applyOnce,
+  applyPerCoat,
+  COVERAGE,
+  defineItem,
+  definePreset,
+  defineSupplies,
+  INTERIOR_TOPICS,
+} from './definitions';
+
+export const FULL_INTERIOR = definePreset({
+  key: 'fullInterior',
+  name: 'Full interior',
+  category: 'fullInterior',
+  measurements: { lengthFeet: 50, widthFeet: 30, doorCount: 8, windowCount: 10 },
+  optionalSurfaces: ['ceiling', 'doors'],
+  topics: [...INTERIOR_TOPICS, 'touchUps', 'deposits'],
+  items: [
+    defineItem('prep', 'Protect, set up and clean up', 6, applyOnce('floorArea', 250)),
+    defineItem('prep', 'Patch and sand walls', 12.5, applyOnce('buildingWallArea', 300), 'walls'),
+    defineItem('labor', 'Paint ceilings', 23.25, applyPerCoat('floorArea', 130), 'ceiling'),
+    defineItem('labor', 'Paint walls', 47, applyPerCoat('buildingWallArea', 160), 'walls'),
+    // A foot of baseboard runs under 8 sq ft of wall: 640 is 80 linear ft, and 5200 is 650.
+    defineItem('labor', 'Paint baseboards', 11.75, applyPerCoat('buildingWallArea', 640), 'trim'),
+    defineItem('labor', 'Paint window trim', 13, applyPerCoat('windowCount', 0.65), 'trim'),
+    defineItem(
+      'labor',
+      'Paint doors and frames, both sides',
+      24,
+      applyPerCoat('doorCount', 1.5),
+      'doors',
+    ),
+    defineItem('paint', 'Ceiling paint', 8.75, applyPerCoat('floorArea', COVERAGE), 'ceiling'),
+    defineItem('paint', 'Wall paint', 21.5, applyPerCoat('buildingWallArea', COVERAGE), 'walls'),
+    defineItem('paint', 'Trim paint', 1.5, applyPerCoat('buildingWallArea', 5200), 'trim'),
+    defineItem('paint', 'Window paint', 0.75, applyPerCoat('windowCount', 0.03), 'trim'),
+    defineItem('paint', 'Door paint', 2.25, applyPerCoat('doorCount', 0.14), 'doors'),
+    defineSupplies('Tape, plastic, caulk and filler', 120),
+  ],
+});
+
+export const COMMERCIAL_REPAINT = definePreset({
+  key: 'commercialRepaint',
+  name: 'Commercial repaint',
+  category: 'commercialRepaint',
+  measurements: { lengthFeet: 60, widthFeet: 50, doorCount: 12 },
+  optionalSurfaces: ['ceiling'],
+  topics: [
+    'scope',
+    'colorApproval',
+    'preparation',
+    'extraCoats',
+    'access',
+    'touchUps',
+    'warranty',
+    'deposits',
+    'payment',
+  ],
+  items: [
+    defineItem(
+      'prep',
+      'Protect floors and fixtures, daily clean-up',
+      10,
+      applyOnce('floorArea', 300),
+    ),
+    defineItem('prep', 'Patch and sand walls', 25, applyOnce('buildingWallArea', 300), 'walls'),
+    defineItem('labor', 'Paint ceilings', 46.25, applyPerCoat('floorArea', 130), 'ceiling'),
+    defineItem('labor', 'Paint walls', 75, applyPerCoat('buildingWallArea', 200), 'walls'),
+    defineItem(
+      'labor',
+      'Paint doors and frames, one side',
+      18,
+      applyPerCoat('doorCount', 0.75),
+      'doors',
+    ),
+    defineItem('paint', 'Ceiling paint', 17.25, applyPerCoat('floorArea', COVERAGE), 'ceiling'),
+    defineItem('paint', 'Wall paint', 43, applyPerCoat('buildingWallArea', COVERAGE), 'walls'),
+    defineItem('paint', 'Door paint', 1.75, applyPerCoat('doorCount', 0.07), 'doors'),
+    defineSupplies('Floor protection, tape and filler', 250),
+  ],
+});

@@ -1,0 +1,114 @@
+import {
+  applyOnce,
+  applyPerCoat,
+  COVERAGE,
+  defineItem,
+  definePreset,
+  defineSupplies,
+  INTERIOR_TOPICS,
+} from './definitions';
+
+export const INTERIOR_ROOM = definePreset({
+  key: 'interiorRoom',
+  name: 'Interior room',
+  category: 'interiorRoom',
+  optionalSurfaces: ['ceiling'],
+  topics: INTERIOR_TOPICS,
+  items: [
+    defineItem('prep', 'Protect, set up and clean up', 1),
+    defineItem('prep', 'Patch and sand walls', 1.25, applyOnce('wallArea', 300), 'walls'),
+    defineItem('labor', 'Paint ceiling', 2.75, applyPerCoat('floorArea', 130), 'ceiling'),
+    defineItem('labor', 'Paint walls', 5, applyPerCoat('wallArea', 150), 'walls'),
+    defineItem('labor', 'Paint baseboards', 1.5, applyPerCoat('perimeter', 80), 'trim'),
+    defineItem('labor', 'Paint window trim', 2.75, applyPerCoat('windowCount', 0.65), 'trim'),
+    defineItem('labor', 'Paint doors and frames', 1.5, applyPerCoat('doorCount', 0.75), 'doors'),
+    defineItem('paint', 'Ceiling paint', 1, applyPerCoat('floorArea', COVERAGE), 'ceiling'),
+    defineItem('paint', 'Wall paint', 2.25, applyPerCoat('wallArea', COVERAGE), 'walls'),
+    defineItem('paint', 'Trim paint', 0.25, applyPerCoat('perimeter', 650), 'trim'),
+    defineItem('paint', 'Door paint', 0.25, applyPerCoat('doorCount', 0.07), 'doors'),
+    defineSupplies('Tape, plastic and filler', 25),
+  ],
+});
+
+export const ACCENT_WALL = definePreset({
+  key: 'accentWall',
+  name: 'Accent wall',
+  category: 'interiorRoom',
+  measurements: { lengthFeet: 12 },
+  topics: ['scope', 'colorApproval', 'extraCoats', 'payment'],
+  items: [
+    defineItem('prep', 'Mask edges and patch', 0.75, applyOnce('faceArea', 150)),
+    defineItem('labor', 'Paint accent wall', 1.5, applyPerCoat('faceArea', 150)),
+    defineItem('paint', 'Accent paint', 0.75, applyPerCoat('faceArea', COVERAGE)),
+    defineSupplies('Tape and roller cover', 15),
+  ],
+});
+
+export const CEILINGS = definePreset({
+  key: 'ceilings',
+  name: 'Ceilings',
+  category: 'ceilings',
+  topics: INTERIOR_TOPICS,
+  items: [
+    defineItem('prep', 'Protect, set up and clean up', 1),
+    defineItem('prep', 'Patch and spot-prime ceiling', 0.75, applyOnce('floorArea', 300)),
+    defineItem('labor', 'Paint ceiling', 2.75, applyPerCoat('floorArea', 130)),
+    defineItem('paint', 'Ceiling paint', 1, applyPerCoat('floorArea', COVERAGE)),
+    defineSupplies('Plastic, tape and filler', 20),
+  ],
+});
+
+export const TRIM_AND_DOORS = definePreset({
+  key: 'trimAndDoors',
+  name: 'Trim and doors',
+  category: 'trimAndDoors',
+  measurements: { lengthFeet: 20, widthFeet: 15, doorCount: 3, windowCount: 4 },
+  topics: [...INTERIOR_TOPICS, 'dryingAndCuring'],
+  items: [
+    defineItem('prep', 'Protect, set up and clean up', 1),
+    defineItem('prep', 'Sand, fill and caulk trim', 1.25, applyOnce('perimeter', 60), 'trim'),
+    defineItem('prep', 'Sand doors and mask hardware', 0.75, applyOnce('doorCount', 0.25), 'doors'),
+    defineItem('labor', 'Paint baseboards', 1.75, applyPerCoat('perimeter', 80), 'trim'),
+    defineItem('labor', 'Paint window trim', 5.25, applyPerCoat('windowCount', 0.65), 'trim'),
+    defineItem(
+      'labor',
+      'Paint doors and frames, one side',
+      4.5,
+      applyPerCoat('doorCount', 0.75),
+      'doors',
+    ),
+    defineItem('paint', 'Trim paint', 0.25, applyPerCoat('perimeter', 650), 'trim'),
+    defineItem('paint', 'Window paint', 0.25, applyPerCoat('windowCount', 0.03), 'trim'),
+    defineItem('paint', 'Door paint', 0.5, applyPerCoat('doorCount', 0.07), 'doors'),
+    defineSupplies('Caulk, filler and sandpaper', 25),
+  ],
+});
+
+export const CABINETS = definePreset({
+  key: 'cabinets',
+  name: 'Cabinets',
+  category: 'cabinets',
+  measurements: { doorCount: 20, workUnitCount: 8 },
+  workUnitLabel: 'Drawers',
+  topics: [
+    'scope',
+    'colorApproval',
+    'existingSurfaces',
+    'preparation',
+    'dryingAndCuring',
+    'warranty',
+    'deposits',
+    'payment',
+  ],
+  items: [
+    defineItem('prep', 'Mask the room and clean up', 4),
+    defineItem('prep', 'Remove, label and rehang doors', 5, applyOnce('doorCount', 0.25)),
+    defineItem('prep', 'Degrease and sand', 5, applyOnce('doorCount', 0.25)),
+    defineItem('labor', 'Prime and paint doors', 35, applyOnce('doorCount', 1.75)),
+    defineItem('labor', 'Prime and paint drawer fronts', 6, applyOnce('workUnitCount', 0.75)),
+    defineItem('labor', 'Prime and paint boxes', 10, applyOnce('doorCount', 0.5), 'boxes'),
+    defineItem('paint', 'Bonding primer', 1.25, applyOnce('doorCount', 0.06)),
+    defineItem('paint', 'Cabinet enamel', 2, applyOnce('doorCount', 0.1)),
+    defineSupplies('Degreaser, abrasives and masking', 120),
+  ],
+});
