@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin',
   '@gorhom',
   '@shopify/flash-list',
+  'jest-cucumber',
   'lucide-react-native',
   'nativewind',
   'react-error-boundary',
