@@ -30,6 +30,7 @@ export function useUnsavedChangesGuard(
     (navigate: () => void = navigation.goBack) => {
       isLeavingRef.current = true;
       navigate();
+      isLeavingRef.current = false;
     },
     [navigation],
   );
