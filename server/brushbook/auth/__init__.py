@@ -1,0 +1,1 @@
+"""Sign-in by e-mailed code, sessions and accounts."""

@@ -1,0 +1,1 @@
+"""One snapshot and logo per user."""
