@@ -1,4 +1,4 @@
-import type { StandIns } from '../standIns/createStandIns';
+import type { FakeServices } from '../standIns/createFakeServices';
 
 /** Also accepted as query parameters of the preview's URL, such as `/?data=sample`. */
 export interface LaunchOptions {
@@ -12,7 +12,7 @@ export interface LaunchOptions {
 }
 
 /** `window.brushbook`: the running app's stand-ins, for the control panel and for automation. */
-export interface PreviewHandle extends StandIns {
+export interface PreviewHandle extends FakeServices {
   /** Ends the app and starts it with new stand-ins. `window.brushbook` is then a new handle. */
   launchApp(options?: LaunchOptions): Promise<void>;
 }

@@ -6,10 +6,12 @@ GlobalWorkerOptions.workerSrc = URL.createObjectURL(
   new Blob([workerSource], { type: 'text/javascript' }),
 );
 
-const PIXELS_PER_POINT = 2;
+// A canvas that is scaled down further than this shows jagged text.
+const OVERSAMPLING_FACTOR = 1.8;
 
 async function renderPage(page: PDFPageProxy): Promise<HTMLCanvasElement> {
-  const viewport = page.getViewport({ scale: PIXELS_PER_POINT });
+  const canvasWidth = window.innerWidth * window.devicePixelRatio * OVERSAMPLING_FACTOR;
+  const viewport = page.getViewport({ scale: canvasWidth / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;

@@ -35,7 +35,8 @@ function isApiStatusMessage(message: ConsoleMessage): boolean {
 async function launchApp(page: Page, options: LaunchOptions = {}): Promise<void> {
   const query = new URLSearchParams(Object.entries(options));
   await page.goto(`/?${query}`, { timeout: LAUNCH_TIMEOUT_MS });
-  await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  const firstScreen = page.getByRole('heading').or(page.getByRole('tab'));
+  await firstScreen.first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
 export const test = base.extend<Fixtures>({
