@@ -119,7 +119,7 @@ export function PickerField({
         className="active:opacity-70"
       >
         <FieldBox hasError={Boolean(error)} className="gap-1 pl-3.5 pr-2.5">
-          <Text tone={text ? 'default' : 'muted'} numberOfLines={1} className="flex-1">
+          <Text tone={text ? 'default' : 'muted'} numberOfLines={2} className="flex-1">
             {text ?? placeholder}
           </Text>
           <Icon icon={icon} tone="muted" size={18} />

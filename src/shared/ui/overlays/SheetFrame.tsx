@@ -91,7 +91,7 @@ function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={style} className="rounded-t-3xl bg-background" />;
+  return <View style={style} className="rounded-t-3xl border-t border-border bg-background" />;
 }
 
 function Panel(props: PanelProps): ReactElement {
