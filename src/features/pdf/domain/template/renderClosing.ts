@@ -1,0 +1,65 @@
+import type { PrintedDocument } from '../printedDocument';
+import type { AmountRow } from '../printedTotals';
+import { renderText, renderUnsplitBlock } from './blocks';
+import { html, type Markup } from './html';
+
+function renderAmountRow({ label, amount, emphasis }: AmountRow): Markup {
+  return html`<div class="amount-row unsplit ${emphasis ?? null}">
+    <span>${label}</span> <b>${amount}</b>
+  </div>`;
+}
+
+function renderRemark(title: string, text: string): Markup | null {
+  const remark = html`<section class="remark">
+    <h2>${title}</h2>
+    <p>${renderText(text)}</p>
+  </section>`;
+  return text === '' ? null : renderUnsplitBlock(text, remark);
+}
+
+function renderPayments(paymentRows: readonly AmountRow[]): Markup {
+  return html`<section class="remark payments unsplit">
+    <h2>Payments received</h2>
+    ${paymentRows.map(renderAmountRow)}
+  </section>`;
+}
+
+/** The totals, with payments and notes beside them. */
+export function renderSettlement(printed: PrintedDocument): Markup {
+  return html`<div class="settlement">
+    <section class="totals unsplit">${printed.totalRows.map(renderAmountRow)}</section>
+    <div class="remarks">
+      ${printed.paymentRows.length > 0 && renderPayments(printed.paymentRows)}
+      ${
+        printed.isPaid
+          ? renderRemark('Receipt', 'Paid in full. Thank you for your business.')
+          : renderRemark('How to pay', printed.paymentInstructions)
+      }
+      ${renderRemark('Notes', printed.notes)}
+    </div>
+  </div>`;
+}
+
+function punctuateTitle(title: string): string {
+  return /(^|[.:!?])$/.test(title) ? title : `${title}.`;
+}
+
+export function renderTerms(terms: PrintedDocument['terms']): Markup {
+  const clauses = terms.map(({ title, body }, index) =>
+    renderUnsplitBlock(
+      body,
+      html`${index === 0 && html`<h2>Terms</h2>`}
+        <p class="clause"><b>${punctuateTitle(title)}</b> ${renderText(body)}</p>`,
+    ),
+  );
+  return html`<section class="terms">${clauses}</section>`;
+}
+
+export function renderSignatureLine(): Markup {
+  return html`<section class="unsplit">
+    <div class="signature">
+      <p class="signature-name">Accepted by (customer's signature)</p>
+      <p class="signature-date">Date</p>
+    </div>
+  </section>`;
+}

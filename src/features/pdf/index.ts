@@ -1,0 +1,3 @@
+export { PDF_MIME_TYPE, renderDocumentPdf } from './application/renderDocumentPdf';
+export { saveBusinessName } from './application/saveBusinessName';
+export { createPrintedDocument, type PrintedDocument } from './domain/printedDocument';
