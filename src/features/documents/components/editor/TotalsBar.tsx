@@ -1,0 +1,56 @@
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '../../../../shared/domain/decimal';
+import { formatMoney } from '../../../../shared/domain/money';
+import type { Totals } from '../../../../shared/domain/totals';
+import { useDependencies } from '../../../../shared/infrastructure/dependencies';
+import { Button, Columns, Text } from '../../../../shared/ui';
+
+interface TotalsBarProps {
+  totals: Totals;
+  currency: string;
+  taxLabel: string;
+  taxRate: number;
+  saveLabel: string;
+  onSave: () => Promise<void>;
+  onPreview: () => Promise<void>;
+}
+
+export function TotalsBar(props: TotalsBarProps): ReactElement {
+  const { totals, currency, taxLabel, taxRate } = props;
+  const { locale } = useDependencies();
+  const formatAmount = (amount: number): string => formatMoney(amount, currency, locale);
+  const isNegative = totals.subtotal < 0;
+
+  return (
+    <>
+      <View className="flex-row items-end justify-between gap-3">
+        {isNegative ? (
+          <Text variant="secondary" weight="medium" tone="destructive" className="flex-1">
+            The discount is more than the lines add up to.
+          </Text>
+        ) : (
+          <View className="flex-1 gap-0.5 pb-0.5">
+            <Text variant="secondary" isTabular numberOfLines={2}>
+              {`Subtotal ${formatAmount(totals.subtotal)}`}
+            </Text>
+            <Text variant="secondary" isTabular numberOfLines={2}>
+              {`${taxLabel.trim() || 'Tax'} ${formatNumber(taxRate, locale)}% ${formatAmount(totals.tax)}`}
+            </Text>
+          </View>
+        )}
+        <View accessible className="max-w-[60%] items-end">
+          <Text variant="secondary">Total</Text>
+          <Text variant="amountMedium" numberOfLines={1} adjustsFontSizeToFit testID="editor-total">
+            {isNegative ? '—' : formatAmount(totals.total)}
+          </Text>
+        </View>
+      </View>
+      <Columns minColumnWidth={64}>
+        <Button label={props.saveLabel} variant="secondary" onPress={props.onSave} />
+        <Button label="Preview" icon={Eye} onPress={props.onPreview} />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { Section } from '../../../../shared/domain/entities/document';
+import type { LineItem } from '../../../../shared/domain/entities/lineItem';
+import { textField } from '../../../../shared/domain/formFields';
+import type { EditorLists } from './editorValues';
+import { insertAt, sortLinesBySection } from './lineEdits';
+
+export interface SectionGroup {
+  section: Section;
+  lineItems: LineItem[];
+}
+
+export const sectionNameSchema = z.object({ name: textField.min(1, 'Enter a name.') });
+
+export function getSectionGroup(lists: EditorLists, section: Section): SectionGroup {
+  return { section, lineItems: lists.lineItems.filter(line => line.sectionId === section.id) };
+}
+
+export function findSectionIndex(lists: EditorLists, sectionId: string): number {
+  return lists.sections.findIndex(section => section.id === sectionId);
+}
+
+/** Removes the section with its lines. */
+export function removeSection(lists: EditorLists, sectionId: string): EditorLists {
+  return {
+    ...lists,
+    sections: lists.sections.filter(section => section.id !== sectionId),
+    lineItems: lists.lineItems.filter(line => line.sectionId !== sectionId),
+  };
+}
+
+/** Puts the section at `index`. It replaces any section that has its id, lines included. */
+export function putSection(lists: EditorLists, group: SectionGroup, index: number): EditorLists {
+  const { sections, lineItems, terms } = removeSection(lists, group.section.id);
+  return sortLinesBySection({
+    sections: insertAt(sections, index, group.section),
+    lineItems: [...lineItems, ...group.lineItems],
+    terms,
+  });
+}

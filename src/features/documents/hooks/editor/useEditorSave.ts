@@ -1,0 +1,123 @@
+import { useRef, useState } from 'react';
+import type { DocumentListItem } from '../../../../shared/domain/documentStatus';
+import { useDependencies } from '../../../../shared/infrastructure/dependencies';
+import { useDialog, useToast } from '../../../../shared/ui';
+import { useDocumentAllowance } from '../../../subscription';
+import { saveDocument } from '../../application/saveDocument';
+import { findMissingContent, type ContentErrors } from '../../domain/contentRules';
+import { parseEditorValues } from '../../domain/editor/editorValues';
+import type { EditorSession } from '../../infrastructure/loadEditorSession';
+import type { EditorState } from './useEditorState';
+
+/** The fields that can have an error, from the top of the screen down. */
+const FIELD_ORDER = [
+  'customerId',
+  'serviceAddress',
+  'dueDate',
+  'validUntil',
+  'lineItems',
+  'discount',
+  'depositRequested',
+  'taxLabel',
+  'taxRate',
+  'currency',
+  'notes',
+] as const;
+
+interface EditorSaveOptions {
+  session: EditorSession;
+  state: EditorState;
+  savedItem: DocumentListItem | null;
+  contentErrors: ContentErrors;
+  revealLinesError: () => void;
+}
+
+interface EditorSave {
+  /** Set after an action that needs a customer and a line was refused. */
+  missingContentErrors: ContentErrors;
+  /** Resolves to whether the document was saved. The form keeps its values either way. */
+  saveEdit: (options: { mustBeComplete: boolean }) => Promise<boolean>;
+}
+
+export function useEditorSave(options: EditorSaveOptions): EditorSave {
+  const { session, state, savedItem, contentErrors, revealLinesError } = options;
+  const { form, values } = state;
+  const dependencies = useDependencies();
+  const { choose } = useDialog();
+  const { showError } = useToast();
+  const requestAllowance = useDocumentAllowance();
+  const [isMissingContentShown, setIsMissingContentShown] = useState(false);
+  const isSavingRef = useRef(false);
+  const missingContent = findMissingContent({ ...values.fields, ...values.lists });
+
+  /** Returns whether there is an error, and scrolls to the first. */
+  function revealFirstError(isCompleteRequired: boolean): boolean {
+    setIsMissingContentShown(isCompleteRequired);
+    const errors = { ...(isCompleteRequired && missingContent), ...contentErrors };
+    const name = FIELD_ORDER.find(
+      field => errors[field] || (field !== 'lineItems' && form.getFieldState(field).invalid),
+    );
+    if (name === 'lineItems') {
+      revealLinesError();
+    } else if (name) {
+      form.setFocus(name);
+    }
+    return name !== undefined;
+  }
+
+  async function chooseStatus(): Promise<'keep' | 'revert' | null> {
+    if (savedItem?.status !== 'sent' || !state.isDirty) {
+      return 'keep';
+    }
+    return choose({
+      title: `This ${session.kind} was already sent`,
+      message: 'Keep it as sent, marked as revised, or make it a draft until you send it again.',
+      options: [
+        { value: 'keep', label: 'Keep as sent' },
+        { value: 'revert', label: 'Revert to draft' },
+      ],
+    });
+  }
+
+  async function validateAndSave(mustBeComplete: boolean): Promise<boolean> {
+    await form.trigger();
+    const content = parseEditorValues(values, dependencies.locale);
+    if (revealFirstError(mustBeComplete) || !content) {
+      return false;
+    }
+    const statusChoice = await chooseStatus();
+    const staysIssued = statusChoice === 'keep' && savedItem && savedItem.status !== 'draft';
+    if (!statusChoice || (staysIssued && revealFirstError(true))) {
+      return false;
+    }
+    if (!savedItem && !(await requestAllowance())) {
+      return false;
+    }
+    await saveDocument(dependencies, {
+      id: session.documentId,
+      kind: session.kind,
+      content,
+      shouldRevertToDraft: statusChoice === 'revert',
+    });
+    state.setBaseline(values);
+    await state.clearAutosave();
+    return true;
+  }
+
+  async function saveEdit({ mustBeComplete }: { mustBeComplete: boolean }): Promise<boolean> {
+    if (isSavingRef.current) {
+      return false;
+    }
+    isSavingRef.current = true;
+    try {
+      return await validateAndSave(mustBeComplete);
+    } catch (error) {
+      showError(error, "Couldn't save. Your changes are still here, so try again.");
+      return false;
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
+  return { missingContentErrors: isMissingContentShown ? missingContent : {}, saveEdit };
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { dequal } from 'dequal';
+import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useDependencies } from '../../../../shared/infrastructure/dependencies';
+import {
+  createFieldsSchema,
+  type EditorFields,
+  type EditorLists,
+  type EditorValues,
+  type ParsedFields,
+} from '../../domain/editor/editorValues';
+import type { SectionGroup } from '../../domain/editor/sectionEdits';
+import { isDraftDirty, type SheetDraft } from '../../domain/editor/unsavedEdit';
+import type { EditorSession } from '../../infrastructure/loadEditorSession';
+import { useAutosave } from './useAutosave';
+
+export type EditorForm = UseFormReturn<EditorFields, unknown, ParsedFields>;
+
+export type EditorSheet =
+  | SheetDraft
+  | { type: 'addFromPreset' | 'saveAsPreset' | 'clausePicker' }
+  | { type: 'renameSection' | 'measureSection'; group: SectionGroup };
+
+export interface EditorState {
+  form: EditorForm;
+  values: EditorValues;
+  setLists: Dispatch<SetStateAction<EditorLists>>;
+  sheet: EditorSheet | null;
+  setSheet: Dispatch<SetStateAction<EditorSheet | null>>;
+  isDirty: boolean;
+  hasAutosaveFailed: boolean;
+  setBaseline: (values: EditorValues) => void;
+  clearAutosave: () => Promise<void>;
+}
+
+function findDirtyDraft(sheet: EditorSheet | null): SheetDraft | null {
+  return sheet && 'fields' in sheet && isDraftDirty(sheet) ? sheet : null;
+}
+
+/** The lists stay outside the form, which deep-copies its values and would render every line. */
+export function useEditorState(session: EditorSession): EditorState {
+  const { documentId, kind, recoveredEdit } = session;
+  const { locale } = useDependencies();
+  const initialValues = recoveredEdit?.values ?? session.baseline;
+  const [baseline, setBaseline] = useState(session.baseline);
+  const [lists, setLists] = useState(initialValues.lists);
+  const [sheet, setSheet] = useState<EditorSheet | null>(recoveredEdit?.sheetDraft ?? null);
+  const form = useForm<EditorFields, unknown, ParsedFields>({
+    defaultValues: initialValues.fields,
+    mode: 'onChange',
+    resolver: (fields, context, options) =>
+      zodResolver(createFieldsSchema(fields, locale))(fields, context, options),
+  });
+  const watchedFields = useWatch({ control: form.control });
+  const values = useMemo(
+    () => ({ fields: { ...initialValues.fields, ...watchedFields }, lists }),
+    [initialValues, watchedFields, lists],
+  );
+
+  // These three fields set the limits of others. The first run reports recovered invalid text.
+  const { trigger } = form;
+  const { currency, discountType, depositType } = values.fields;
+  useEffect(() => {
+    trigger();
+  }, [trigger, currency, discountType, depositType]);
+
+  const isDirty = useMemo(() => !dequal(values, baseline), [values, baseline]);
+  const sheetDraft = findDirtyDraft(sheet);
+  const unsavedEdit = useMemo(
+    () => (isDirty || sheetDraft ? { documentId, kind, values, sheetDraft } : null),
+    [documentId, kind, values, isDirty, sheetDraft],
+  );
+  const { hasFailed, clearAutosave } = useAutosave(documentId, unsavedEdit);
+
+  return {
+    form,
+    values,
+    setLists,
+    sheet,
+    setSheet,
+    isDirty,
+    hasAutosaveFailed: hasFailed,
+    setBaseline,
+    clearAutosave,
+  };
+}

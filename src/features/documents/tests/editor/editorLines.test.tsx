@@ -1,0 +1,154 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildLineItem, buildQuote } from '../../../../../test/support/builders';
+import {
+  listStoredDocuments,
+  pressLabel,
+  pressText,
+  renderEditor,
+  saveDraft,
+  submitLine,
+  typeInto,
+  waitForEditor,
+  waitForTotal,
+} from '../../../../../test/support/editorDriver';
+
+const TRIM_PAINT = { kind: 'paint', description: 'Trim paint', quantity: 1 } as const;
+
+const TWO_ROOMS = buildQuote({
+  sections: [
+    { id: 'bedroom', name: 'Bedroom', measurement: null },
+    { id: 'hall', name: 'Hall', measurement: null },
+  ],
+  lineItems: [
+    buildLineItem({ id: 'walls', sectionId: 'bedroom' }),
+    buildLineItem({ ...TRIM_PAINT, id: 'bedroom-trim', sectionId: 'bedroom' }),
+    buildLineItem({ ...TRIM_PAINT, id: 'hall-trim', sectionId: 'hall' }),
+  ],
+});
+
+async function runSectionAction(sectionName: string, actionLabel: string) {
+  await pressLabel(new RegExp(`^${sectionName} section`));
+  await pressLabel(actionLabel);
+}
+
+async function addPreset(presetName: string) {
+  await pressLabel('Add from preset');
+  await pressText(presetName);
+  await pressLabel(/^Add \d+ lines?/);
+  await waitForEditor();
+}
+
+test('Undo brings a deleted line back', async () => {
+  await renderEditor(TWO_ROOMS);
+  await pressText('Paint walls');
+  await pressLabel('Delete line');
+  await waitForTotal('$100.00');
+
+  await pressText('Undo');
+
+  expect(await screen.findByLabelText('Bedroom section, $550.00')).toBeOnTheScreen();
+});
+
+test('Undo brings a deleted section back with its lines', async () => {
+  await renderEditor(TWO_ROOMS);
+  await runSectionAction('Bedroom', 'Delete section');
+  await waitForTotal('$50.00');
+
+  await pressText('Undo');
+
+  expect(await screen.findByLabelText('Bedroom section, $550.00')).toBeOnTheScreen();
+});
+
+test('the Move down accessibility action reorders lines', async () => {
+  const app = await renderEditor(TWO_ROOMS);
+
+  fireEvent(screen.getByLabelText('Reorder Paint walls'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+  await saveDraft();
+
+  const [quote] = await listStoredDocuments(app);
+  expect(quote?.lineItems.map(line => line.id)).toEqual(['bedroom-trim', 'walls', 'hall-trim']);
+});
+
+test('moving a line to another section updates its subtotal', async () => {
+  await renderEditor(TWO_ROOMS);
+  await pressText('Paint walls');
+
+  await pressLabel('Section');
+  await pressText('Hall');
+  await submitLine();
+
+  expect(screen.getByLabelText('Hall section, $550.00')).toBeOnTheScreen();
+});
+
+test('a duplicated section follows its original under a new name', async () => {
+  const app = await renderEditor(TWO_ROOMS);
+
+  await runSectionAction('Bedroom', 'Duplicate');
+  await waitForTotal('$1,150.00');
+  await saveDraft();
+
+  const [quote] = await listStoredDocuments(app);
+  expect(quote?.sections.map(section => section.name)).toEqual(['Bedroom', 'Bedroom 2', 'Hall']);
+});
+
+test('a renamed section keeps its lines', async () => {
+  await renderEditor(TWO_ROOMS);
+
+  await runSectionAction('Bedroom', 'Rename');
+  await typeInto('Name', 'Nursery');
+  await pressLabel('Save name');
+
+  expect(await screen.findByLabelText('Nursery section, $550.00')).toBeOnTheScreen();
+});
+
+test('a paint can be applied to every matching line', async () => {
+  await renderEditor(TWO_ROOMS);
+  fireEvent.press(screen.getAllByText('Trim paint')[0]!);
+
+  await typeInto('Color', 'Pure White');
+  await pressLabel('Use on matching lines');
+  await submitLine();
+
+  expect(screen.getAllByText('Trim paint · Pure White')).toHaveLength(2);
+});
+
+test('a recent paint fills the fields of another line', async () => {
+  await renderEditor(TWO_ROOMS);
+  fireEvent.press(screen.getAllByText('Trim paint')[0]!);
+  await typeInto('Product', 'Emerald');
+  await typeInto('Color', 'Pure White');
+  await submitLine();
+
+  await pressText('Trim paint');
+  await pressText('Emerald, Pure White');
+
+  expect(screen.getByLabelText('Color')).toHaveDisplayValue('Pure White');
+});
+
+test('adding a preset twice adds its clauses once', async () => {
+  const app = await renderEditor(buildQuote());
+
+  await addPreset('Interior room');
+  await addPreset('Interior room');
+  await saveDraft();
+
+  const [quote] = await listStoredDocuments(app);
+  expect(quote?.sections).toHaveLength(2);
+  expect(quote?.terms.filter(term => term.clauseId === 'clause-scope')).toHaveLength(1);
+});
+
+test('a one-off clause is saved on the document', async () => {
+  const app = await renderEditor(buildQuote());
+
+  await pressLabel('Write a clause');
+  await typeInto('Title', 'Parking');
+  await typeInto('Wording', 'The driveway stays clear.');
+  await pressLabel('Save clause');
+  await saveDraft();
+
+  expect((await listStoredDocuments(app))[0]?.terms).toEqual([
+    { clauseId: null, title: 'Parking', body: 'The driveway stays clear.' },
+  ]);
+});
