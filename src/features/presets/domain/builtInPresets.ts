@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+import { EPOCH } from '../../../shared/domain/entities/entity';
 import type { Preset } from '../../../shared/domain/entities/preset';
 import { COMMERCIAL_REPAINT, FULL_INTERIOR } from './builtIn/buildingPresets';
 import { DECK, EXTERIOR_HOUSE, FENCE } from './builtIn/exteriorPresets';
@@ -34,4 +36,8 @@ export function getBuiltInPreset(presetId: string): Preset {
     throw new Error(`getBuiltInPreset: no built-in preset with presetId "${presetId}"`);
   }
   return preset;
+}
+
+export function isEditedBuiltIn(preset: Preset): boolean {
+  return preset.builtIn && !dequal({ ...preset, updatedAt: EPOCH }, getBuiltInPreset(preset.id));
 }

@@ -56,3 +56,7 @@ export function createPresetItem(): PresetItem {
     surface: null,
   };
 }
+
+export function copyPreset(preset: Preset, name: string): Preset {
+  return { ...preset, ...createEntityFields(createId()), name, builtIn: false };
+}

@@ -1,0 +1,60 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import type { Preset } from '../../../shared/domain/entities/preset';
+import type { Rates } from '../../../shared/domain/entities/rates';
+import { formatCount } from '../../../shared/domain/text';
+import {
+  createEmptySection,
+  createMeasuredSection,
+  createUnmeasuredSection,
+} from '../domain/createSection';
+import type { SectionWithLines } from '../domain/measureSection';
+import { createUniqueName, suggestSectionNames } from '../domain/sectionNames';
+import { MeasurementSheet } from './MeasurementSheet';
+import { SectionNameChips, type NameChoice } from './SectionNameChips';
+
+interface MeasurePresetSheetProps {
+  preset: Preset;
+  rates: Rates;
+  currency: string;
+  existingSectionNames: string[];
+  onAdd: (value: SectionWithLines) => void;
+  onClose: () => void;
+}
+
+function getAddLabel(lineCount: number | null): string {
+  return lineCount === null ? 'Add lines' : `Add ${formatCount(lineCount, 'line')}`;
+}
+
+export function MeasurePresetSheet({
+  preset,
+  rates,
+  currency,
+  existingSectionNames,
+  onAdd,
+  onClose,
+}: MeasurePresetSheetProps): ReactElement {
+  const emptySection = useMemo(() => createEmptySection({ preset, rates }), [preset, rates]);
+  const suggestions = suggestSectionNames(preset, existingSectionNames);
+  const [choice, setChoice] = useState<NameChoice>({ name: suggestions[0] ?? '', isTyped: false });
+  const name = choice.name.trim() || createUniqueName(preset.name, existingSectionNames);
+  const hasRules = preset.items.some(item => item.quantityRule);
+
+  return (
+    <MeasurementSheet
+      title={preset.name}
+      subtitle={hasRules ? 'Measure it and the prices follow' : 'Nothing to measure for this one'}
+      value={emptySection}
+      currency={currency}
+      getSubmitLabel={getAddLabel}
+      onSubmit={input => onAdd(createMeasuredSection({ preset, rates, name, ...input }))}
+      onSkip={
+        hasRules
+          ? surfaces => onAdd(createUnmeasuredSection({ preset, rates, name, surfaces }))
+          : undefined
+      }
+      onClose={onClose}
+    >
+      <SectionNameChips suggestions={suggestions} value={choice} onChange={setChoice} />
+    </MeasurementSheet>
+  );
+}
