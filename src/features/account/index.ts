@@ -1,0 +1,3 @@
+export { signOut } from './application/signOut';
+export { AccountSection } from './components/AccountSection';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,101 @@
+import { dequal } from 'dequal';
+import { EPOCH, type Entity } from '../../../shared/domain/entities/entity';
+import {
+  CHANGE_COUNT_STATE,
+  type RecordStore,
+} from '../../../shared/infrastructure/store/RecordStore';
+import type { Settings } from '../domain/mergeSettings';
+import { createRecordKey } from '../domain/recordKeys';
+import { findCollisions, type RestoreSummary } from '../domain/restoreSummary';
+import { yieldToEventLoop } from '../domain/yieldToEventLoop';
+import { getBackupActivity } from '../infrastructure/BackupActivity';
+import {
+  AUTOMATIC_USER_ID_STATE,
+  getPendingRestore,
+  PENDING_RESTORE_STATE,
+  RESTORE_SUMMARY_STATE,
+  updateBackupMeta,
+} from '../infrastructure/backupState';
+import {
+  BATCHED_COLLECTION_NAMES,
+  deleteJournal,
+  type RestoreBatch,
+} from '../infrastructure/restoreJournal';
+import type { StorageDependencies } from './BackupDependencies';
+import { mergeBatch } from './mergeBatch';
+import { renumberDrafts } from './renumberDrafts';
+
+/**
+ * Whether the store holds anything that the backup lacks. Uploading when it does not would give
+ * the other phone a conflict over nothing.
+ */
+async function isStoreAhead(
+  store: RecordStore,
+  remoteSettings: Settings,
+  remoteTimestamps: Map<string, string>,
+): Promise<boolean> {
+  for (const name of BATCHED_COLLECTION_NAMES) {
+    const records: readonly Entity[] =
+      name === 'documents'
+        ? (await store.getDocumentIndex()).listItems()
+        : await store.listRecords(name);
+    const isAhead = ({ id, updatedAt }: Entity): boolean =>
+      updatedAt > (remoteTimestamps.get(createRecordKey(name, id)) ?? EPOCH);
+    if (records.some(isAhead)) {
+      return true;
+    }
+    await yieldToEventLoop();
+  }
+  const settings = { business: await store.getBusiness(), rates: await store.getRates() };
+  return !dequal(settings, remoteSettings);
+}
+
+/** The restore's last write. Only from here on may a backup replace the merged revision. */
+function saveRevision(
+  store: RecordStore,
+  remoteTimestamps: Map<string, string>,
+): Promise<RestoreSummary> {
+  return store.runTransaction(async transaction => {
+    const pending = await getPendingRestore(store);
+    const isAhead = await isStoreAhead(store, pending.settings, remoteTimestamps);
+    const summary = { ...pending.summary, ...findCollisions(await store.getDocumentIndex()) };
+    await updateBackupMeta(store, transaction, pending.userId, {
+      revision: pending.revision,
+      lastBackupAt: pending.savedAt,
+      backedUpChangeCount: isAhead ? null : await store.getState(CHANGE_COUNT_STATE),
+      omittedKeys: [],
+      hasConflict: false,
+      ...(!isAhead && { failingSince: null }),
+    });
+    transaction.setState(AUTOMATIC_USER_ID_STATE, pending.userId);
+    transaction.setState(RESTORE_SUMMARY_STATE, summary);
+    transaction.setState(PENDING_RESTORE_STATE, null);
+    return summary;
+  });
+}
+
+/** Completes the pending restore from `batches`, however many of them were merged before. */
+export async function finishRestore(
+  { store, files }: StorageDependencies,
+  batches: RestoreBatch[],
+): Promise<RestoreSummary> {
+  const remoteTimestamps = new Map<string, string>();
+  for (const [index, batch] of batches.entries()) {
+    await mergeBatch(store, batch);
+    batch.records.forEach(({ id, updatedAt }) =>
+      remoteTimestamps.set(createRecordKey(batch.collection, id), updatedAt),
+    );
+    // Sorting each batch into the list keeps the index from sorting all of them in one block.
+    (await store.getDocumentIndex()).listItems();
+    getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
+    await yieldToEventLoop();
+  }
+  const remoteDocuments = batches.flatMap(({ records }) =>
+    records.filter(record => 'number' in record),
+  );
+  await renumberDrafts(store, remoteDocuments);
+  const summary = await saveRevision(store, remoteTimestamps);
+  // The restore is complete. The next launch deletes any file that this leaves.
+  await deleteJournal(files).catch(() => undefined);
+  return summary;
+}
