@@ -34,9 +34,16 @@ function isApiStatusMessage(message: ConsoleMessage): boolean {
 
 async function launchApp(page: Page, options: LaunchOptions = {}): Promise<void> {
   const query = new URLSearchParams(Object.entries(options));
+  const uncaughtError = new Promise<Error>(resolve => page.once('pageerror', resolve));
   await page.goto(`/?${query}`, { timeout: LAUNCH_TIMEOUT_MS });
   const firstScreen = page.getByRole('heading').or(page.getByRole('tab'));
-  await firstScreen.first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  const launchError = await Promise.race([
+    firstScreen.first().waitFor({ timeout: LAUNCH_TIMEOUT_MS }),
+    uncaughtError,
+  ]);
+  if (launchError) {
+    throw launchError;
+  }
 }
 
 export const test = base.extend<Fixtures>({
