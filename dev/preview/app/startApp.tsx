@@ -2,7 +2,6 @@ import './patchTextInputState';
 import type { Root } from 'react-dom/client';
 import { z } from 'zod';
 import { App } from '../../../src/app/App';
-import type { Services } from '../../../src/shared/infrastructure/services';
 import { loadGeneratedBusiness } from '../../sampleData/loadGeneratedBusiness';
 import { loadSampleBusiness } from '../../sampleData/loadSampleBusiness';
 import type { FakeServices } from '../../standIns/createFakeServices';
@@ -24,7 +23,7 @@ function consumeLaunchOptions(): LaunchOptions {
   return launchOptionsSchema.parse(parameters);
 }
 
-async function loadData(services: Services, options: LaunchOptions): Promise<void> {
+async function loadData(services: FakeServices, options: LaunchOptions): Promise<void> {
   const { data, documentCount = 5000, seed = 1 } = options;
   if (data === 'sample') {
     await loadSampleBusiness(services);

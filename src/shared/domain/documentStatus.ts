@@ -1,6 +1,7 @@
-import type { CalendarDate } from './calendarDate';
+import { countDaysBetween, formatRecentDate, type CalendarDate } from './calendarDate';
 import type { DocumentSummary } from './documentSummary';
 import type { Document } from './entities/document';
+import { formatCount } from './text';
 
 export type DocumentStatus = Document['status'] | 'converted' | 'paid';
 
@@ -54,4 +55,25 @@ export function getDocumentTitle(document: Pick<Document, 'type' | 'isEstimate'>
     return 'Invoice';
   }
   return document.isEstimate ? 'Estimate' : 'Quote';
+}
+
+export function describeLateness(dueDate: CalendarDate, today: CalendarDate): string {
+  return `${formatCount(countDaysBetween(dueDate, today), 'day')} late`;
+}
+
+/** The date that matters most in the document's status: "Jan 10", "Due Jan 20", "6 days late". */
+export function describeDocumentDate(
+  item: DocumentListItem,
+  today: CalendarDate,
+  locale: string,
+): string {
+  if (item.dueDate !== null && isAwaitingPayment(item)) {
+    return isOverdue(item, today)
+      ? describeLateness(item.dueDate, today)
+      : `Due ${formatRecentDate(item.dueDate, today, locale)}`;
+  }
+  if (item.validUntil !== null && isExpired(item, today)) {
+    return `Expired ${formatRecentDate(item.validUntil, today, locale)}`;
+  }
+  return formatRecentDate(item.issueDate, today, locale);
 }

@@ -45,6 +45,12 @@ export function formatWholeMoney(amount: number, currency: string, locale: strin
   return getMoneyFormatter(locale, currency, 0, 0).format(amount);
 }
 
+/** Exact, but without decimals on a whole amount: "$60", "$62.50". */
+export function formatCompactMoney(amount: number, currency: string, locale: string): string {
+  const format = Number.isInteger(amount) ? formatWholeMoney : formatMoney;
+  return format(amount, currency, locale);
+}
+
 export function getCurrencySymbol(currency: string, locale: string): string {
   return formatWholeMoney(0, currency, locale).replace(/[\d\s]/g, '');
 }

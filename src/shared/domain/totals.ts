@@ -5,7 +5,7 @@ import { roundMoney } from './money';
 
 type PricedLine = Pick<LineItem, 'quantity' | 'unitPrice'>;
 
-interface TotalsInput {
+export interface TotalsInput {
   lineItems: readonly (PricedLine & Pick<LineItem, 'taxable'>)[];
   discount: number;
   discountType?: AdjustmentType;

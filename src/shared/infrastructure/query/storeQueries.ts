@@ -1,10 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { CollectionName, Records } from '../../domain/collections';
+import type { DocumentDetails } from '../../domain/documentDetails';
 import type { DocumentListItem } from '../../domain/documentStatus';
 import { BUSINESS_ID, type Business } from '../../domain/entities/business';
 import { RATES_ID, type Rates } from '../../domain/entities/rates';
 import { useDependencies } from '../dependencies';
-import { loadDocumentDetails, type DocumentDetails } from '../store/loadDocumentDetails';
+import { loadDocumentDetails } from '../store/loadDocumentDetails';
 import type { LocalState } from '../store/LocalState';
 import type { CachedCollectionName } from '../store/RecordCache';
 import { queryKeys } from './queryKeys';

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { summarizeDocument } from '../../domain/documentSummary';
 import type { Document } from '../../domain/entities/document';
 import { EPOCH, getNextUpdatedAt, type Entity } from '../../domain/entities/entity';
@@ -41,13 +42,18 @@ async function prepareWrite(
   cache: RecordCache,
   write: RecordWrite,
   now: Date,
-): Promise<PreparedWrite> {
+): Promise<PreparedWrite | null> {
   if (write.collection === 'documents') {
     return prepareDocumentWrite(cache, write, now);
   }
   const index = await cache.getDocumentIndex();
   const records: Map<string, Entity> = await cache.getCollection(write.collection);
-  const { updatedAt } = stampRecord<Entity>(write, records.get(write.record.id), now);
+  const previous = records.get(write.record.id);
+  if (write.isEdit && dequal(previous, { ...write.record, updatedAt: previous?.updatedAt })) {
+    // Saving without a change must not beat a real edit from another phone.
+    return null;
+  }
+  const { updatedAt } = stampRecord<Entity>(write, previous, now);
   const record = { ...write.record, updatedAt };
   return {
     entries: [{ kind: write.collection, id: record.id, value: record }],
@@ -69,9 +75,10 @@ export async function commitTransaction(
   transaction: Transaction,
   now: Date,
 ): Promise<void> {
-  const writes = await Promise.all(
+  const preparedWrites = await Promise.all(
     transaction.recordWrites.map(write => prepareWrite(cache, write, now)),
   );
+  const writes = preparedWrites.filter(write => write !== null);
   const entries = [...writes.flatMap(write => write.entries), ...transaction.stateEntries];
   if (entries.length > 0) {
     await storage.writeEntries(entries);

@@ -1,19 +1,5 @@
-import type { DocumentListItem } from '../../domain/documentStatus';
-import type { Customer } from '../../domain/entities/customer';
-import type { Document } from '../../domain/entities/document';
-import type { Payment } from '../../domain/entities/payment';
+import type { DocumentDetails } from '../../domain/documentDetails';
 import type { RecordStore } from './RecordStore';
-
-export interface DocumentDetails {
-  document: Document;
-  /** Holds the derived status, the customer name to show and the balance. */
-  item: DocumentListItem;
-  /** Live payments, oldest first; an invoice's include its source quote's. */
-  payments: Payment[];
-  customer: Customer | null;
-  sourceQuote: DocumentListItem | null;
-  convertedInvoice: DocumentListItem | null;
-}
 
 export async function loadDocumentDetails(
   store: RecordStore,
