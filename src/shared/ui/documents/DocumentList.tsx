@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { formatDate } from '../../domain/calendarDate';
+import type { DocumentListItem } from '../../domain/documentStatus';
+import { useDependencies } from '../../infrastructure/dependencies';
+import { useToday } from '../../infrastructure/useToday';
+import { GroupedList } from '../components/GroupedList';
+import { DocumentRow } from './DocumentRow';
+
+interface DocumentListProps {
+  /** Newest first. */
+  items: readonly DocumentListItem[];
+  header?: ReactElement;
+  emptyState: ReactElement;
+}
+
+function getIssueMonth(item: DocumentListItem): string {
+  return item.issueDate.slice(0, 7);
+}
+
+/** Documents by month of issue. A row opens the document. */
+export function DocumentList(props: DocumentListProps): ReactElement {
+  const navigation = useNavigation();
+  const { locale } = useDependencies();
+  const today = useToday();
+  const openDocument = useCallback(
+    (documentId: string) => navigation.navigate('DocumentDetail', { documentId }),
+    [navigation],
+  );
+
+  function formatMonth(month: string): string {
+    const isCurrentYear = month.slice(0, 4) === today.slice(0, 4);
+    return formatDate(`${month}-01`, locale, isCurrentYear ? 'month' : 'monthAndYear');
+  }
+
+  return (
+    <GroupedList
+      {...props}
+      getGroup={getIssueMonth}
+      formatGroup={formatMonth}
+      renderRow={item => <DocumentRow item={item} today={today} onOpen={openDocument} />}
+    />
+  );
+}
