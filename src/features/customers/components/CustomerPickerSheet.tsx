@@ -1,0 +1,89 @@
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import type { Customer } from '../../../shared/domain/entities/customer';
+import { Button, EmptyState, QueryView, SearchField, Sheet, SheetList } from '../../../shared/ui';
+import { createCustomer } from '../domain/customerForm';
+import { useCustomerForm } from '../hooks/useCustomerForm';
+import { useCustomerSearch } from '../hooks/useCustomerSearch';
+import { CustomerFields } from './CustomerFields';
+import { CustomerRow } from './CustomerRow';
+
+interface CustomerPickerSheetProps {
+  onSelect: (customer: Customer) => void;
+  onClose: () => void;
+}
+
+function NewCustomerSheet({
+  customer,
+  onSelect,
+  onClose,
+}: CustomerPickerSheetProps & { customer: Customer }): ReactElement {
+  const { control, isDirty, submit } = useCustomerForm(customer);
+  return (
+    <Sheet
+      title="New customer"
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+      footer={<Button label="Add customer" onPress={() => submit(onSelect)} />}
+    >
+      <CustomerFields control={control} />
+    </Sheet>
+  );
+}
+
+/** Picks a customer, or adds one whose name starts as the search text. */
+export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const [newCustomer, setNewCustomer] = useState<Customer | null>(null);
+  const { customersQuery, matches } = useCustomerSearch(query, false);
+
+  return (
+    <>
+      <SheetList
+        title="Choose a customer"
+        onClose={onClose}
+        header={<SearchField label="Search customers" value={query} onChange={setQuery} />}
+        items={matches}
+        getKey={customer => customer.id}
+        renderItem={customer => (
+          <CustomerRow customer={customer} onPress={() => onSelect(customer)} />
+        )}
+        emptyState={
+          <QueryView query={customersQuery}>
+            {() =>
+              query.trim() === '' ? (
+                <EmptyState
+                  icon={Users}
+                  title="No customers yet"
+                  message="Add the first one below."
+                />
+              ) : (
+                <EmptyState
+                  icon={Search}
+                  title="No matches"
+                  message="Add them as a new customer below."
+                />
+              )
+            }
+          </QueryView>
+        }
+        footer={
+          <Button
+            label="New customer"
+            icon={UserPlus}
+            onPress={() => setNewCustomer(createCustomer(query.trim()))}
+          />
+        }
+      />
+      {newCustomer && (
+        <NewCustomerSheet
+          customer={newCustomer}
+          onSelect={onSelect}
+          onClose={() => setNewCustomer(null)}
+        />
+      )}
+    </>
+  );
+}

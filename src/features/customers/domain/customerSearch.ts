@@ -1,0 +1,40 @@
+import type { Customer } from '../../../shared/domain/entities/customer';
+import { compareStrings } from '../../../shared/domain/ordering';
+import {
+  createSearchMatcher,
+  formatAddressLine,
+  normalizeSearchText,
+} from '../../../shared/domain/text';
+
+export interface SearchableCustomer {
+  customer: Customer;
+  searchText: string;
+}
+
+/** Returns the customers by name, each with the text that a search reads. */
+export function indexCustomers(customers: readonly Customer[]): SearchableCustomer[] {
+  return customers
+    .map(customer => {
+      const { name, billingAddress, email, phone } = customer;
+      const text = [name, billingAddress, email, phone, phone.replace(/\D/g, '')].join(' ');
+      return { customer, searchText: normalizeSearchText(text) };
+    })
+    .sort((left, right) => compareStrings(left.searchText, right.searchText));
+}
+
+export function searchCustomers(
+  entries: readonly SearchableCustomer[],
+  query: string,
+  isArchived: boolean,
+): Customer[] {
+  const matchesQuery = createSearchMatcher(query);
+  return entries
+    .filter(
+      ({ customer, searchText }) => customer.archived === isArchived && matchesQuery(searchText),
+    )
+    .map(entry => entry.customer);
+}
+
+export function describeCustomer({ billingAddress, phone, email }: Customer): string {
+  return formatAddressLine(billingAddress) || phone || email;
+}

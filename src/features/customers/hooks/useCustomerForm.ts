@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control } from 'react-hook-form';
+import type { Customer } from '../../../shared/domain/entities/customer';
+import { useDependencies } from '../../../shared/infrastructure/dependencies';
+import { useAction } from '../../../shared/ui';
+import { customerFormSchema, type CustomerFormValues } from '../domain/customerForm';
+
+interface CustomerForm {
+  control: Control<CustomerFormValues>;
+  isDirty: boolean;
+  submit: (onSaved: (customer: Customer) => void) => Promise<void>;
+}
+
+export function useCustomerForm(customer: Customer): CustomerForm {
+  const { store } = useDependencies();
+  const runAction = useAction();
+  const { name, billingAddress, phone, email } = customer;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(customerFormSchema),
+    defaultValues: { name, billingAddress, phone, email },
+  });
+
+  return {
+    control,
+    isDirty: formState.isDirty,
+    submit: onSaved =>
+      handleSubmit(async values => {
+        const edited = { ...customer, ...values };
+        if (await runAction(() => store.saveRecord('customers', edited))) {
+          onSaved(edited);
+        }
+      })(),
+  };
+}
