@@ -1,0 +1,27 @@
+import { createId } from '../../../shared/domain/createId';
+import { getLogoFile, type LogoImage } from '../../../shared/domain/logo';
+import type { Dependencies } from '../../../shared/infrastructure/dependencies';
+import type { BusinessFields } from '../domain/businessForm';
+
+export type LogoChange = 'keep' | 'remove' | LogoImage;
+
+/** A new logo gets a new file name, so that a failed save leaves the old one in place. */
+export async function saveBusiness(
+  { store, files }: Pick<Dependencies, 'store' | 'files'>,
+  fields: BusinessFields,
+  logoChange: LogoChange,
+): Promise<void> {
+  const previousFileName = (await store.getBusiness()).logoFileName;
+  let logoFileName = logoChange === 'keep' ? previousFileName : null;
+  if (typeof logoChange === 'object') {
+    logoFileName = `logo-${createId()}.${logoChange.mimeType === 'image/png' ? 'png' : 'jpg'}`;
+    await files.writeFile(getLogoFile(logoFileName), logoChange.base64, 'base64');
+  }
+  await store.runTransaction(async transaction => {
+    transaction.saveRecord('business', { ...(await store.getBusiness()), ...fields, logoFileName });
+  });
+  if (previousFileName !== null && previousFileName !== logoFileName) {
+    // The save has succeeded, and a leftover file is harmless.
+    await files.deleteFile(getLogoFile(previousFileName)).catch(() => undefined);
+  }
+}

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import type { Business } from '../../../shared/domain/entities/business';
+import { useDependencies } from '../../../shared/infrastructure/dependencies';
+import { useAction } from '../../../shared/ui';
+import { saveBusiness, type LogoChange } from '../application/saveBusiness';
+import {
+  createBusinessFormSchema,
+  toBusinessFormValues,
+  type BusinessFields,
+  type BusinessFormValues,
+} from '../domain/businessForm';
+
+export interface BusinessForm {
+  control: Control<BusinessFormValues, unknown, BusinessFields>;
+  savedLogoFileName: string | null;
+  logoChange: LogoChange;
+  setLogoChange: (logoChange: LogoChange) => void;
+  isDirty: boolean;
+  submit: (onSaved: () => unknown) => Promise<void>;
+}
+
+export function useBusinessForm(business: Business): BusinessForm {
+  const dependencies = useDependencies();
+  const { locale } = dependencies;
+  const runAction = useAction();
+  const [logoChange, setLogoChange] = useState<LogoChange>('keep');
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createBusinessFormSchema(locale)),
+    defaultValues: toBusinessFormValues(business, locale),
+  });
+
+  return {
+    control,
+    savedLogoFileName: business.logoFileName,
+    logoChange,
+    setLogoChange,
+    isDirty: formState.isDirty || logoChange !== 'keep',
+    submit: onSaved =>
+      handleSubmit(async fields => {
+        if (
+          await runAction(
+            () => saveBusiness(dependencies, fields, logoChange),
+            'Business details saved',
+          )
+        ) {
+          await onSaved();
+        }
+      })(),
+  };
+}
