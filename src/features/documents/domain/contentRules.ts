@@ -2,21 +2,23 @@ import type { DocumentListItem } from '../../../shared/domain/documentStatus';
 import type { DocumentContent } from '../../../shared/domain/entities/document';
 import { MAX_LINE_COUNT, TOTAL_LIMIT } from '../../../shared/domain/limits';
 import { formatMoney } from '../../../shared/domain/money';
-import { calculateTotals } from '../../../shared/domain/totals';
+import { calculateTotals, type TotalsInput } from '../../../shared/domain/totals';
 
 /** A message for the painter, by the field that it belongs under. */
 export type ContentErrors = Partial<Record<keyof DocumentContent, string>>;
+
+type CheckedContent = TotalsInput & Pick<DocumentContent, 'issueDate' | 'dueDate' | 'validUntil'>;
 
 type PaidState = Pick<DocumentListItem, 'amountPaid' | 'total' | 'currency'>;
 
 /** The rules that span fields. `saved` is the stored document, or `null` before the first save. */
 export function findContentErrors(
-  content: DocumentContent,
+  content: CheckedContent,
   saved: PaidState | null,
   locale: string,
+  totals = calculateTotals(content),
 ): ContentErrors {
   const errors: ContentErrors = {};
-  const totals = calculateTotals(content);
 
   if (content.dueDate !== null && content.dueDate < content.issueDate) {
     errors.dueDate = "The due date can't be before the issue date.";
@@ -50,7 +52,9 @@ export function findContentErrors(
 }
 
 /** What Preview and Mark sent need beyond what Save draft does. */
-export function findMissingContent(content: DocumentContent): ContentErrors {
+export function findMissingContent(
+  content: Pick<DocumentContent, 'customerId' | 'lineItems'>,
+): ContentErrors {
   return {
     ...(content.customerId === null && { customerId: 'Choose a customer first.' }),
     ...(content.lineItems.length === 0 && { lineItems: 'Add at least one line first.' }),

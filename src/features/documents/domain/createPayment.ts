@@ -4,6 +4,7 @@ import { createEntityFields } from '../../../shared/domain/entities/entity';
 import type { Payment } from '../../../shared/domain/entities/payment';
 import { UserFacingError } from '../../../shared/domain/errors';
 import { formatMoney } from '../../../shared/domain/money';
+import { compareStrings } from '../../../shared/domain/ordering';
 import { assertActionAllowed } from './documentActions';
 
 export type PaymentFields = Pick<Payment, 'amount' | 'date' | 'method' | 'note'>;
@@ -38,4 +39,9 @@ export function createPayment(
     documentId: item.id,
     createdAt: now.toISOString(),
   };
+}
+
+/** The payment that made an invoice paid, which undoing Paid removes: the last one recorded. */
+export function findLastRecordedPayment(payments: readonly Payment[]): Payment | undefined {
+  return [...payments].sort((left, right) => compareStrings(left.createdAt, right.createdAt)).pop();
 }

@@ -1,0 +1,17 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { resumeInterruptedRestore } from '../../features/backup';
+import type { Dependencies } from '../../shared/infrastructure/dependencies';
+import { createQueryClient } from '../../shared/infrastructure/query/createQueryClient';
+import type { Services } from '../../shared/infrastructure/services';
+import { openAppStore } from './openAppStore';
+
+export interface StartedApp {
+  dependencies: Dependencies;
+  queryClient: QueryClient;
+}
+
+export async function startApp(services: Services): Promise<StartedApp> {
+  const dependencies = { ...services, store: await openAppStore(services) };
+  await resumeInterruptedRestore(dependencies);
+  return { dependencies, queryClient: createQueryClient(dependencies.store) };
+}

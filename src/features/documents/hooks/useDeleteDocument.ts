@@ -1,0 +1,36 @@
+import { getDocumentTitle, type DocumentListItem } from '../../../shared/domain/documentStatus';
+import { formatMoney } from '../../../shared/domain/money';
+import { useDependencies } from '../../../shared/infrastructure/dependencies';
+import { useAction, useDialog } from '../../../shared/ui';
+import { deleteDocument } from '../application/deleteDocument';
+
+function describeDeletion(item: DocumentListItem, locale: string): string {
+  const amountPaid = formatMoney(item.amountPaid, item.currency, locale);
+  return [
+    item.amountPaid > 0 &&
+      `${amountPaid} was paid on it. That still counts as collected unless you remove the payments first.`,
+    item.sourceQuoteId !== null && 'Its quote goes back to accepted.',
+    'You can bring it back from Recently deleted in Settings.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns a function that asks, deletes, and resolves true when the document was deleted. */
+export function useDeleteDocument(): (item: DocumentListItem) => Promise<boolean> {
+  const dependencies = useDependencies();
+  const { confirm } = useDialog();
+  const runAction = useAction();
+  return async item => {
+    const isConfirmed = await confirm({
+      title: `Delete ${getDocumentTitle(item).toLowerCase()} ${item.number}?`,
+      message: describeDeletion(item, dependencies.locale),
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    return (
+      isConfirmed &&
+      runAction(() => deleteDocument(dependencies, item.id), `${item.number} deleted`)
+    );
+  };
+}

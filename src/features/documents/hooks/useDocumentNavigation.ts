@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DocumentDetails } from '../../../shared/domain/documentDetails';
+import { getDocumentTitle, type DocumentStatus } from '../../../shared/domain/documentStatus';
+import { useDependencies } from '../../../shared/infrastructure/dependencies';
+import { useAction, useDialog } from '../../../shared/ui';
+import type { ScreenProps } from '../../../shared/ui/routes';
+import { useDocumentAllowance } from '../../subscription';
+import { duplicateDocument } from '../application/duplicateDocument';
+import { findMissingContent } from '../domain/contentRules';
+import { useDeleteDocument } from './useDeleteDocument';
+
+const EDIT_WARNINGS: Partial<Record<DocumentStatus, string>> = {
+  accepted: 'The customer has accepted it as it is. Your changes will mark it as revised.',
+  converted: "It has already become an invoice. Your changes won't reach that invoice.",
+  paid: 'It has been paid. If the total goes up, it will show a balance due again.',
+};
+
+interface DocumentNavigation {
+  openDocument: (documentId: string) => void;
+  openPreview: () => Promise<void>;
+  openShoppingList: () => void;
+  openEditor: () => Promise<void>;
+  /** Resolves true if the document has a customer and a line; otherwise offers the editor. */
+  requireCompleteContent: () => Promise<boolean>;
+  duplicate: () => Promise<void>;
+  deleteAndLeave: () => Promise<void>;
+}
+
+/** The detail screen's actions that lead to another screen. */
+export function useDocumentNavigation({ document, item }: DocumentDetails): DocumentNavigation {
+  const navigation = useNavigation<ScreenProps<'DocumentDetail'>['navigation']>();
+  const dependencies = useDependencies();
+  const { confirm } = useDialog();
+  const runAction = useAction();
+  const requestAllowance = useDocumentAllowance();
+  const deleteDocument = useDeleteDocument();
+  const documentId = document.id;
+  const noun = getDocumentTitle(document).toLowerCase();
+
+  async function openEditor(): Promise<void> {
+    const message = EDIT_WARNINGS[item.status];
+    if (
+      !message ||
+      (await confirm({ title: `Edit this ${noun}?`, message, confirmLabel: 'Edit anyway' }))
+    ) {
+      navigation.navigate('DocumentEditor', { mode: 'edit', documentId });
+    }
+  }
+
+  async function requireCompleteContent(): Promise<boolean> {
+    const [message] = Object.values(findMissingContent(document));
+    if (
+      message &&
+      (await confirm({ title: `This ${noun} isn't ready`, message, confirmLabel: `Edit ${noun}` }))
+    ) {
+      await openEditor();
+    }
+    return !message;
+  }
+
+  async function duplicate(): Promise<void> {
+    // The second tap of a double tap can arrive after the copy is saved, while this screen leaves.
+    if (!navigation.isFocused() || !(await requestAllowance())) {
+      return;
+    }
+    await runAction(async () => {
+      const copyId = await duplicateDocument(dependencies, documentId);
+      navigation.push('DocumentDetail', { documentId: copyId });
+      navigation.push('DocumentEditor', { mode: 'edit', documentId: copyId });
+    }, 'Copy saved as a draft');
+  }
+
+  return {
+    openDocument: id => navigation.replace('DocumentDetail', { documentId: id }),
+    openPreview: async () => {
+      if (await requireCompleteContent()) {
+        navigation.navigate('DocumentPreview', { documentId });
+      }
+    },
+    openShoppingList: () => navigation.navigate('ShoppingList', { documentId }),
+    openEditor,
+    requireCompleteContent,
+    duplicate,
+    deleteAndLeave: async () => {
+      if (await deleteDocument(item)) {
+        navigation.goBack();
+      }
+    },
+  };
+}
