@@ -19,6 +19,11 @@
   src: url('../../assets/fonts/Inter-Bold.ttf');
 }
 
+/* The CSS minifier compiles light-dark() to variables that this declaration defines. */
+:root {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {
