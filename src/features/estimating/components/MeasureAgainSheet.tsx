@@ -20,7 +20,7 @@ export function MeasureAgainSheet({
   return (
     <MeasurementSheet
       title={value.section.name}
-      subtitle="Your prices and typed quantities stay"
+      subtitle="Prices and typed quantities stay"
       value={value}
       currency={currency}
       getSubmitLabel={() => 'Update lines'}

@@ -42,7 +42,7 @@ export function MeasurePresetSheet({
   return (
     <MeasurementSheet
       title={preset.name}
-      subtitle={hasRules ? 'Measure it and the prices follow' : 'Nothing to measure for this one'}
+      subtitle={hasRules ? 'The price follows the size' : 'Nothing to measure'}
       value={emptySection}
       currency={currency}
       getSubmitLabel={getAddLabel}

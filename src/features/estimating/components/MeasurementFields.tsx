@@ -51,6 +51,8 @@ export function MeasurementFields({
   const { locale } = useDependencies();
   const { control } = form;
   const { dimensions, counts, sizes } = listRequiredInputs(work, surfaces);
+  // A whole interior's wall area follows from its floor area, so that comes first.
+  const orderedSizes = sizes.includes('buildingWallArea') ? [...sizes].reverse() : sizes;
   const [hasInches, setHasInches] = useState(() => hasText(form.getValues('inches')));
   // A room's or a house's fields already fill the sheet, so its sizes open on request.
   const [hasSizes, setHasSizes] = useState(
@@ -126,10 +128,8 @@ export function MeasurementFields({
       )}
       {hasSizes && sizes.length > 0 && (
         <View className="gap-1.5">
-          <Columns minColumnWidth={130}>{sizes.map(renderSize)}</Columns>
-          <Text variant="secondary">
-            Type over a gray figure if you know it. Clear it to go back.
-          </Text>
+          <Columns minColumnWidth={130}>{orderedSizes.map(renderSize)}</Columns>
+          <Text variant="secondary">Know the figure? Type over the gray one.</Text>
         </View>
       )}
       {counts.length > 0 && (

@@ -26,7 +26,7 @@ export function MeasurementSummary({ work, preview }: MeasurementForm): ReactEle
       ))}
       {!preview && (
         <Text variant="label" tone="accent" className="flex-1">
-          Check the measurements above to see the price.
+          Fix the marked field to see the price.
         </Text>
       )}
     </View>

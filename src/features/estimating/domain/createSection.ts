@@ -24,6 +24,7 @@ export function createEmptySection({ preset, rates, name }: SectionSource): Sect
     product: '',
     color: '',
     sheen: '',
+    isQuantityManual: false,
   }));
   return {
     section: {

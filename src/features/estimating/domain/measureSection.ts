@@ -58,7 +58,6 @@ function createLine(item: MeasuredItem, sectionId: string): LineItem {
     sectionId,
     coatCount: null,
     measuredItemId: id,
-    isQuantityManual: false,
   };
 }
 
@@ -84,11 +83,11 @@ function insertMissingLines(
 /** A line that one measurement leaves out returns with its edits when a later one needs it. */
 function copyLineEdits(item: MeasuredItem, lineItems: readonly LineItem[]): MeasuredItem {
   const line = lineItems.find(({ measuredItemId }) => measuredItemId === item.id);
-  if (!line || line.unit !== item.unit) {
+  if (!line) {
     return item;
   }
-  const { kind, description, quantity, unitPrice, taxable, product, color, sheen } = line;
-  return { ...item, kind, description, quantity, unitPrice, taxable, product, color, sheen };
+  const { id, sectionId, coatCount, measuredItemId, ...editedFields } = line;
+  return { ...item, ...editedFields };
 }
 
 /**

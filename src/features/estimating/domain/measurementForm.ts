@@ -55,11 +55,12 @@ export function toMeasurementFormValues(
   locale: string,
 ): MeasurementFormValues {
   const formatOptional = (value: number | undefined): string =>
-    value ? formatDecimalInput(value, locale) : '';
+    value === undefined ? '' : formatDecimalInput(value, locale);
+  const formatNonZero = (value: number): string => (value === 0 ? '' : formatOptional(value));
   return {
     surfaces,
-    feet: createRecord(DIMENSIONS, key => formatOptional(splitLength(measurements[key]).feet)),
-    inches: createRecord(DIMENSIONS, key => formatOptional(splitLength(measurements[key]).inches)),
+    feet: createRecord(DIMENSIONS, key => formatNonZero(splitLength(measurements[key]).feet)),
+    inches: createRecord(DIMENSIONS, key => formatNonZero(splitLength(measurements[key]).inches)),
     counts: createRecord(COUNTS, key => String(measurements[key])),
     sizes: createRecord(SIZE_BASES, key => formatOptional(basisOverrides[key])),
   };
@@ -97,7 +98,7 @@ export function createMeasurementSchema(
   const sizeField = createDecimalField(locale, {
     max: MAX_QUANTITY,
     maxDecimals: 2,
-    isZeroAllowed: false,
+    isZeroAllowed: true,
   });
   const inchesField = createDecimalField(locale, {
     max: INCHES_PER_FOOT,

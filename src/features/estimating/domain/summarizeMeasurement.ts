@@ -43,7 +43,9 @@ export function findMeasurementProblem(
 ): string | null {
   const { sizes } = listRequiredInputs(work, input.surfaces);
   const hasSurfaces = work.items.some(item => item.surface !== null);
-  if (sizes.includes('wallArea') && calculateSize('wallArea', input) === 0) {
+  const isWallAreaDerived =
+    sizes.includes('wallArea') && input.basisOverrides.wallArea === undefined;
+  if (isWallAreaDerived && calculateSize('wallArea', input) === 0) {
     return 'The doors and windows take up more than the walls. Check the sizes and counts.';
   }
   if (lineItems.some(line => line.quantity > MAX_QUANTITY)) {

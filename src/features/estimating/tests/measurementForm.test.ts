@@ -71,7 +71,7 @@ test.each<[TypedFields, string, string]>([
   [{ inches: { widthFeet: '18' } }, 'inches.widthFeet', 'Enter 12 or less.'],
   [{ counts: { doorCount: '1.5' } }, 'counts.doorCount', 'Enter a whole number.'],
   [{ counts: { coatCount: '0' } }, 'counts.coatCount', 'Enter more than 0.'],
-  [{ sizes: { wallArea: '-5' } }, 'sizes.wallArea', 'Enter more than 0.'],
+  [{ sizes: { wallArea: '-5' } }, 'sizes.wallArea', 'Enter 0 or more.'],
 ])('%j is refused at %s', (typed, path, message) => {
   const issues = parseFields(typed).error?.issues;
 
@@ -91,6 +91,12 @@ test('a house known by its floor area needs no dimensions', () => {
   );
 
   expect(data?.basisOverrides).toEqual({ floorArea: 1850 });
+});
+
+test('a size can be typed over with 0, and opens as 0 again', () => {
+  const input = parseFields({ sizes: { perimeter: '0' } }).data!;
+
+  expect(toMeasurementFormValues(input, 'en-US').sizes.perimeter).toBe('0');
 });
 
 test('a gable needs a rise', () => {

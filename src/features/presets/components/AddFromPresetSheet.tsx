@@ -56,7 +56,7 @@ export function AddFromPresetSheet({
   return (
     <SheetList
       title="Choose a preset"
-      subtitle="Prices are for a typical size, at your rates"
+      subtitle="Typical prices at your rates"
       onClose={onClose}
       header={<SearchField label="Search presets" value={searchText} onChange={setSearchText} />}
       items={matchingPresets}

@@ -39,5 +39,7 @@ export function getBuiltInPreset(presetId: string): Preset {
 }
 
 export function isEditedBuiltIn(preset: Preset): boolean {
-  return preset.builtIn && !dequal({ ...preset, updatedAt: EPOCH }, getBuiltInPreset(preset.id));
+  return BUILT_IN_PRESETS.some(
+    original => original.id === preset.id && !dequal({ ...preset, updatedAt: EPOCH }, original),
+  );
 }

@@ -66,7 +66,13 @@ export const workItemSchema = z.object({
 });
 
 const measuredItemSchema = workItemSchema.extend(
-  lineItemSchema.pick({ unitPrice: true, product: true, color: true, sheen: true }).shape,
+  lineItemSchema.pick({
+    unitPrice: true,
+    product: true,
+    color: true,
+    sheen: true,
+    isQuantityManual: true,
+  }).shape,
 );
 
 /** All that measuring a section again needs, independent of later preset and rate edits. */
