@@ -40,14 +40,12 @@ function buildBytecode(platform: string): string {
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = path.join(BUILD_DIRECTORY, `${platform}.hbc`);
 
-  // Metro's cache ignores environment variables, so the native release builds also reset it.
   runCommand(process.execPath, [
     'node_modules/react-native/cli.js',
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
