@@ -32,7 +32,7 @@ export function AccountSection({ email, isDisabled }: AccountSectionProps): Reac
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialog.confirm({
       title: 'Delete your account?',
-      message: `This deletes ${email} and its backup for good. What's on this phone stays. A Pro subscription has to be cancelled separately, in your app store.`,
+      message: `This deletes ${email} and its backup for good. What's on this phone stays. A Pro subscription keeps running until you cancel it in your app store.`,
       confirmLabel: 'Delete account and backup',
       isDestructive: true,
     });

@@ -73,9 +73,11 @@ export function CodeStep({
         onSubmit={submit}
         error={isCodeRefused ? failureMessage : fieldState.error?.message}
         hint="It works for 10 minutes. Not there? Look in your spam folder."
+        placeholder={'•'.repeat(CODE_LENGTH)}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        selectTextOnFocus
         inputStyle={styles.code}
       />
       {failureMessage && !isCodeRefused ? <Notice tone="error" message={failureMessage} /> : null}

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
 import type { Business } from '../../../shared/domain/entities/business';
 import { UserFacingError } from '../../../shared/domain/errors';
-import type { AppFile, FileService } from '../../../shared/domain/services';
+import { getLogoFile } from '../../../shared/domain/logo';
+import type { FileService } from '../../../shared/domain/services';
 import { IS_ONBOARDED_STATE } from '../../../shared/infrastructure/store/onboardingState';
 import { mergeSettings, type SettingsSource } from '../domain/mergeSettings';
 import { EMPTY_SUMMARY, type RestoreSummary } from '../domain/restoreSummary';
@@ -11,10 +12,6 @@ import { splitIntoBatches, writeJournal } from '../infrastructure/restoreJournal
 import type { StorageDependencies } from './BackupDependencies';
 import type { RemoteBackup } from './downloadBackup';
 import { finishRestore } from './finishRestore';
-
-function getLogoFile(name: string): AppFile {
-  return { directory: 'documents', name };
-}
 
 /** Resolves with the backup's Business, which names no logo if this phone cannot have the file. */
 async function writeRemoteLogo(files: FileService, backup: RemoteBackup): Promise<Business> {

@@ -1,4 +1,4 @@
-import { assertOnline } from '../../../shared/infrastructure/api/sendRequest';
+import { assertOnline } from '../../../shared/domain/assertOnline';
 import type { Credentials } from '../../../shared/infrastructure/api/session';
 import type { BackupMeta } from '../domain/backupMeta';
 import {
@@ -23,7 +23,7 @@ export async function attemptBackup(
   const saveMeta = (changes: Partial<BackupMeta>): Promise<void> =>
     store.runTransaction(transaction => updateBackupMeta(store, transaction, userId, changes));
 
-  await assertOnline(dependencies);
+  await assertOnline(dependencies.network);
   const lastAttemptAt = clock.getNow().toISOString();
   const { failingSince } = await store.getState(getBackupMetaState(userId));
   try {

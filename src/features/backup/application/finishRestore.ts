@@ -24,6 +24,7 @@ import {
 import type { StorageDependencies } from './BackupDependencies';
 import { mergeBatch } from './mergeBatch';
 import { renumberDrafts } from './renumberDrafts';
+import { undeleteReferencedCustomers } from './undeleteReferencedCustomers';
 
 /**
  * Whether the store holds anything that the backup lacks. Uploading when it does not would give
@@ -59,11 +60,12 @@ function saveRevision(
     const pending = await getPendingRestore(store);
     const isAhead = await isStoreAhead(store, pending.settings, remoteTimestamps);
     const summary = { ...pending.summary, ...findCollisions(await store.getDocumentIndex()) };
+    const { business } = pending.settings;
     await updateBackupMeta(store, transaction, pending.userId, {
       revision: pending.revision,
       lastBackupAt: pending.savedAt,
       backedUpChangeCount: isAhead ? null : await store.getState(CHANGE_COUNT_STATE),
-      omittedKeys: [],
+      omittedKeys: business.updatedAt === EPOCH ? [createRecordKey('business', business.id)] : [],
       hasConflict: false,
       ...(!isAhead && { failingSince: null }),
     });
@@ -94,6 +96,7 @@ export async function finishRestore(
     records.filter(record => 'number' in record),
   );
   await renumberDrafts(store, remoteDocuments);
+  await undeleteReferencedCustomers(store);
   const summary = await saveRevision(store, remoteTimestamps);
   // The restore is complete. The next launch deletes any file that this leaves.
   await deleteJournal(files).catch(() => undefined);

@@ -2,6 +2,7 @@ import { splitIntoChunks } from '../../../shared/domain/chunks';
 import { COLLECTION_NAMES } from '../../../shared/domain/collections';
 import type { Business } from '../../../shared/domain/entities/business';
 import { EPOCH } from '../../../shared/domain/entities/entity';
+import { getLogoFile } from '../../../shared/domain/logo';
 import type { AppFile, FileService } from '../../../shared/domain/services';
 import {
   CHANGE_COUNT_STATE,
@@ -41,7 +42,7 @@ function readCheckpoint(store: RecordStore) {
 
 /** The copy stays valid if the painter replaces the logo during the upload. */
 async function copyLogo(files: FileService, { logoFileName }: Business): Promise<boolean> {
-  const logo: AppFile | null = logoFileName ? { directory: 'documents', name: logoFileName } : null;
+  const logo = logoFileName === null ? null : getLogoFile(logoFileName);
   if (!logo || !(await files.hasFile(logo))) {
     return false;
   }

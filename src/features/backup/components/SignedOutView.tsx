@@ -20,7 +20,7 @@ const BENEFITS = [
   {
     icon: RefreshCw,
     title: 'Automatic',
-    subtitle: 'After your first backup, it keeps itself up to date',
+    subtitle: 'Keeps itself up to date',
   },
   { icon: Smartphone, title: 'Ready for a new phone', subtitle: 'Sign in there and restore' },
 ];

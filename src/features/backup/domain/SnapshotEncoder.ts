@@ -27,7 +27,7 @@ class ValueTable {
  */
 export class SnapshotEncoder {
   private readonly termsTexts = new ValueTable();
-  private readonly measuredItemLists = new ValueTable();
+  private readonly itemTemplates = new ValueTable();
   private isCollectionEmpty = true;
   private hasCollection = false;
 
@@ -48,20 +48,33 @@ export class SnapshotEncoder {
   *endSnapshot(): Generator<string> {
     yield ']},"termsTexts":[';
     yield* this.termsTexts.encodeValues();
-    yield '],"measuredItemLists":[';
-    yield* this.measuredItemLists.encodeValues();
+    yield '],"itemTemplates":[';
+    yield* this.itemTemplates.encodeValues();
     yield ']}';
   }
 
+  /** The inverse of `unpackDocument` in decodeSnapshot.ts. */
   private packDocument(document: Document): object {
     return {
       ...document,
       terms: document.terms.map(terms => this.termsTexts.addValue(terms)),
+      lineItems: document.lineItems.map(
+        ({ id, sectionId, measuredItemId, quantity, ...template }) => [
+          this.itemTemplates.addValue(template),
+          id,
+          sectionId,
+          measuredItemId,
+          quantity,
+        ],
+      ),
       sections: document.sections.map(({ measurement, ...section }) => ({
         ...section,
         measurement: measurement && {
           ...measurement,
-          items: this.measuredItemLists.addValue(measurement.items),
+          items: measurement.items.map(({ id, ...template }) => [
+            this.itemTemplates.addValue(template),
+            id,
+          ]),
         },
       })),
     };

@@ -18,27 +18,42 @@ const versionSchema = z.object({ formatVersion: z.int().positive() });
 const envelopeSchema = versionSchema.extend({
   collections: z.record(z.string(), z.array(z.unknown())),
   termsTexts: z.array(z.unknown()),
-  measuredItemLists: z.array(z.unknown()),
+  itemTemplates: z.array(z.custom<object>()),
 });
 
 type Envelope = z.infer<typeof envelopeSchema>;
 
+// The tuples' elements are validated afterwards, as fields of the document.
+const tuplesSchema = z.array(
+  z.custom<[templateIndex: number, ...fields: unknown[]]>(Array.isArray),
+);
+
 const packedDocumentSchema = z.looseObject({
   terms: z.array(z.int()),
-  sections: z.array(z.looseObject({ measurement: z.looseObject({ items: z.int() }).nullable() })),
+  lineItems: tuplesSchema,
+  sections: z.array(
+    z.looseObject({ measurement: z.looseObject({ items: tuplesSchema }).nullable() }),
+  ),
 });
 
-/** An index that is out of range gives `undefined`, which the document schema then rejects. */
-function unpackDocument(value: unknown, envelope: Envelope): unknown {
+/** An index that is out of range leaves fields undefined, which the document schema rejects. */
+function unpackDocument(value: unknown, { termsTexts, itemTemplates }: Envelope): unknown {
   const packed = packedDocumentSchema.parse(value);
   return {
     ...packed,
-    terms: packed.terms.map(index => envelope.termsTexts[index]),
+    terms: packed.terms.map(index => termsTexts[index]),
+    lineItems: packed.lineItems.map(([index, id, sectionId, measuredItemId, quantity]) => ({
+      ...itemTemplates[index],
+      id,
+      sectionId,
+      measuredItemId,
+      quantity,
+    })),
     sections: packed.sections.map(({ measurement, ...section }) => ({
       ...section,
       measurement: measurement && {
         ...measurement,
-        items: envelope.measuredItemLists[measurement.items],
+        items: measurement.items.map(([index, id]) => ({ ...itemTemplates[index], id })),
       },
     })),
   };

@@ -3,8 +3,9 @@ import { Gzip, strToU8 } from 'fflate';
 import type { AppFile, FileService } from '../../../shared/domain/services';
 import { yieldToEventLoop } from '../domain/yieldToEventLoop';
 
-/** Compressing this much takes about 20 ms without a JIT compiler. */
-const INPUT_CHUNK_BYTES = 32 * 1024;
+const BUFFERED_TEXT_LENGTH = 12 * 1024;
+/** The most that one step compresses, so that it stays far below 100 ms without a JIT compiler. */
+const INPUT_CHUNK_BYTES = 16 * 1024;
 const OUTPUT_CHUNK_BYTES = 64 * 1024;
 
 /** Appends one gzip member to a file, in steps that are too short to block input. */
@@ -22,7 +23,7 @@ export class GzipFileWriter {
 
   async writeText(text: string): Promise<void> {
     this.bufferedText += text;
-    if (this.bufferedText.length >= INPUT_CHUNK_BYTES * 0.75) {
+    if (this.bufferedText.length >= BUFFERED_TEXT_LENGTH) {
       await this.compressBufferedText();
       await this.flushOutput(OUTPUT_CHUNK_BYTES);
     }

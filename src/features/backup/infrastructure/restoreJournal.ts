@@ -9,7 +9,7 @@ import { yieldToEventLoop } from '../domain/yieldToEventLoop';
  * Records per write, sized to take well under 100 ms without a JIT compiler. The order is that of
  * the restore: a record follows those that it refers to.
  */
-const BATCH_SIZES = { customers: 200, clauses: 100, presets: 20, documents: 20, payments: 200 };
+const BATCH_SIZES = { customers: 200, clauses: 100, presets: 20, documents: 20, payments: 50 };
 
 export type BatchedCollectionName = keyof typeof BATCH_SIZES;
 

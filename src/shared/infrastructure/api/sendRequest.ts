@@ -1,5 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
-import { OFFLINE_MESSAGE, UserFacingError } from '../../domain/errors';
+import { assertOnline } from '../../domain/assertOnline';
+import { UserFacingError } from '../../domain/errors';
 import type { Services } from '../services';
 import { ApiError, type ApiErrorBody } from './ApiError';
 import type { paths } from './schema.generated';
@@ -11,12 +12,6 @@ export type ApiServices = Pick<Services, 'apiBaseUrl' | 'fetch' | 'network'>;
 export type ApiCall<Data> = (
   client: Client<paths>,
 ) => Promise<{ data?: Data; error?: ApiErrorBody; response: Response }>;
-
-export async function assertOnline({ network }: Pick<Services, 'network'>): Promise<void> {
-  if (!(await network.isOnline())) {
-    throw new UserFacingError('assertOnline: network.isOnline() returned false', OFFLINE_MESSAGE);
-  }
-}
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
@@ -33,7 +28,7 @@ export async function sendRequest<Data>(
   call: ApiCall<Data>,
   token?: string,
 ): Promise<Data> {
-  await assertOnline(services);
+  await assertOnline(services.network);
   const controller = new AbortController();
   const client = createClient<paths>({
     baseUrl: services.apiBaseUrl,
@@ -48,7 +43,7 @@ export async function sendRequest<Data>(
   ])
     .finally(() => clearTimeout(timer))
     .catch(async (cause: unknown) => {
-      await assertOnline(services);
+      await assertOnline(services.network);
       throw new UserFacingError(
         `sendRequest: no complete response from "${services.apiBaseUrl}": ${String(cause)}`,
         controller.signal.aborted

@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import {
+  clickButton,
+  completeSignIn,
+  createBackup,
+  createEmail,
+  openAccount,
+  signIn,
+  submitEmail,
+} from '../e2e/support/account';
+import { launchWithRecords } from '../e2e/support/launchWithRecords';
+import { buildBusiness, buildCustomer, buildInvoice, buildQuote } from '../support/builders';
+import { test } from './support/fixtures';
+
+const BACKUP_URL = '**/api/backup';
+
+function waitForText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+function setOnline(page: Page, isOnline: boolean) {
+  return page.evaluate(value => window.brushbook.network.setOnline(value), isOnline);
+}
+
+test('sign-in', async ({ page, openApp, captureScreen }) => {
+  await openApp({ data: 'sample' });
+  await openAccount(page);
+  await waitForText(page, 'Keep your work safe');
+  await captureScreen('account-signed-out');
+
+  await clickButton(page, 'Sign in with e-mail');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('painter@example.com');
+  await setOnline(page, false);
+  await clickButton(page, 'Send code');
+  await waitForText(page, /You're offline/);
+  await captureScreen('sign-in-email-offline');
+
+  await setOnline(page, true);
+  await page.evaluate(() => window.brushbook.clock.setNow(new Date()));
+  await submitEmail(page, `bartholomew.featherstonehaugh.${createEmail()}`);
+  await captureScreen('sign-in-code');
+
+  await page.evaluate(() => window.brushbook.clock.advanceTime(60_000));
+  await page.getByRole('textbox', { name: 'Code' }).fill('0000 0000');
+  await waitForText(page, /That code is wrong/);
+  await captureScreen('sign-in-code-wrong');
+});
+
+test('backup', async ({ page, openApp, captureScreen, inboxUrl }) => {
+  await openApp({ data: 'sample' });
+  await signIn(page, inboxUrl, createEmail());
+  await captureScreen('account-first-backup');
+
+  await createBackup(page);
+  await captureScreen('account-backed-up');
+
+  await setOnline(page, false);
+  await clickButton(page, 'Back up now');
+  await waitForText(page, /You're offline/);
+  await captureScreen('account-offline');
+  await setOnline(page, true);
+
+  await clickButton(page, 'Delete account');
+  await captureScreen('account-delete');
+  await clickButton(page, 'Cancel');
+
+  await page.route(BACKUP_URL, route => route.fulfill({ status: 401 }));
+  await clickButton(page, 'Back up now');
+  await waitForText(page, 'Stay signed out');
+  await captureScreen('account-expired');
+});
+
+test('backup in progress', async ({ page, openApp, captureScreen, inboxUrl }) => {
+  await openApp({ data: 'sample' });
+  await signIn(page, inboxUrl, createEmail());
+  // Unlike a slow request, a pending file read does not time out during the capture.
+  await page.evaluate(() => {
+    window.brushbook.files.appendToForm = () => new Promise(() => undefined);
+  });
+
+  await clickButton(page, 'Back up now');
+  await waitForText(page, /Sending/);
+  await captureScreen('account-progress');
+});
+
+test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) => {
+  const email = createEmail();
+  const sharedRecords = { customers: [buildCustomer()] };
+  const quote = buildQuote({ status: 'accepted' });
+  const invoice = buildInvoice({ status: 'sent', sourceQuoteId: quote.id });
+  await openApp();
+  await launchWithRecords(page, {
+    ...sharedRecords,
+    business: [buildBusiness()],
+    documents: [quote, invoice],
+  });
+  await signIn(page, inboxUrl, email);
+  await createBackup(page);
+  await launchWithRecords(page, {
+    ...sharedRecords,
+    business: [
+      buildBusiness({ name: 'Featherstonehaugh & Daughters Fine Painting and Decorating' }),
+    ],
+    documents: [quote, { ...invoice, id: 'invoice-2' }, buildQuote({ id: 'draft' })],
+  });
+  await signIn(page, inboxUrl, email);
+
+  await clickButton(page, 'Back up now');
+  await waitForText(page, 'Combine with your backup?');
+  await captureScreen('account-conflict-question');
+  await clickButton(page, 'Not now');
+  await captureScreen('account-conflict');
+
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await captureScreen('documents-backup-notice');
+
+  await clickButton(page, 'Open backup');
+  await clickButton(page, /Restore from backup/);
+  await captureScreen('account-restore-question');
+  await clickButton(page, 'Restore');
+  await waitForText(page, 'Which business details and rates?');
+  await captureScreen('account-settings-question');
+  await clickButton(page, "Use the backup's");
+  await waitForText(page, 'Restored from your backup');
+  await captureScreen('account-restore-summary');
+});
+
+test('restore from onboarding', async ({ page, openApp, captureScreen, inboxUrl }) => {
+  await openApp();
+  await page.route(BACKUP_URL, route => route.fulfill({ status: 503 }), { times: 1 });
+  await clickButton(page, 'Restore from a backup');
+  await completeSignIn(page, inboxUrl, createEmail());
+  await waitForText(page, "Couldn't restore");
+  await captureScreen('onboarding-restore-failed');
+
+  await clickButton(page, 'Try again');
+  await waitForText(page, 'No backup found');
+  await captureScreen('onboarding-restore-no-backup');
+});
