@@ -41,8 +41,8 @@ export interface PrintedDocument {
 function listBusinessLines(business: Business): string[] {
   const { addressLines, phone, email, licenseLine, taxId } = business;
   const contactLine = [phone, email].filter(Boolean).join(' · ');
-  // "ABN 51 824 753 556" names its own kind; a bare number needs a label.
-  const taxIdLine = /^\d/.test(taxId) ? `Tax ID ${taxId}` : taxId;
+  // "ABN 51 824 753 556" names its own kind; "GB123456789" needs a label.
+  const taxIdLine = taxId === '' || /^[a-z]{3,}[ :/.#]/i.test(taxId) ? taxId : `Tax ID ${taxId}`;
   return [...addressLines, contactLine, licenseLine, taxIdLine].filter(Boolean);
 }
 

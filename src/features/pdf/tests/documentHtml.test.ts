@@ -129,6 +129,14 @@ describe('closing', () => {
     expect(await renderText(buildQuote())).toContain("Accepted by (customer's signature) Date");
   });
 
+  test('a quote with clauses ends in one signature line', async () => {
+    const terms = ['Scope', 'Access'].map(title => ({ clauseId: null, title, body: 'Agreed.' }));
+
+    expect(await renderText(buildQuote({ terms }))).toMatch(
+      /Scope\. Agreed\. Access\. Agreed\. Accepted by \(customer's signature\) Date$/,
+    );
+  });
+
   test('an invoice has no signature line', async () => {
     expect(await renderText(buildInvoice())).not.toContain('signature');
   });

@@ -26,7 +26,7 @@ function renderPayments(paymentRows: readonly AmountRow[]): Markup {
 
 /** The totals, with payments and notes beside them. */
 export function renderSettlement(printed: PrintedDocument): Markup {
-  return html`<div class="settlement">
+  const settlement = html`<div class="settlement">
     <section class="totals unsplit">${printed.totalRows.map(renderAmountRow)}</section>
     <div class="remarks">
       ${printed.paymentRows.length > 0 && renderPayments(printed.paymentRows)}
@@ -38,28 +38,30 @@ export function renderSettlement(printed: PrintedDocument): Markup {
       ${renderRemark('Notes', printed.notes)}
     </div>
   </div>`;
+  return renderUnsplitBlock(`${printed.paymentInstructions}\n${printed.notes}`, settlement);
 }
 
 function punctuateTitle(title: string): string {
   return /(^|[.:!?])$/.test(title) ? title : `${title}.`;
 }
 
-export function renderTerms(terms: PrintedDocument['terms']): Markup {
+const SIGNATURE_LINE = html`<div class="unsplit">
+  <div class="signature">
+    <p class="signature-name">Accepted by (customer's signature)</p>
+    <p class="signature-date">Date</p>
+  </div>
+</div>`;
+
+/** The signature line shares a block with the last clause, so that it is not alone on a page. */
+export function renderAgreement({ terms, hasSignatureLine }: PrintedDocument): Markup {
+  const signatureLine = hasSignatureLine && SIGNATURE_LINE;
   const clauses = terms.map(({ title, body }, index) =>
     renderUnsplitBlock(
       body,
       html`${index === 0 && html`<h2>Terms</h2>`}
-        <p class="clause"><b>${punctuateTitle(title)}</b> ${renderText(body)}</p>`,
+        <p class="clause"><b>${punctuateTitle(title)}</b> ${renderText(body)}</p>
+        ${index === terms.length - 1 && signatureLine}`,
     ),
   );
-  return html`<section class="terms">${clauses}</section>`;
-}
-
-export function renderSignatureLine(): Markup {
-  return html`<section class="unsplit">
-    <div class="signature">
-      <p class="signature-name">Accepted by (customer's signature)</p>
-      <p class="signature-date">Date</p>
-    </div>
-  </section>`;
+  return html`<section class="terms">${clauses.length > 0 ? clauses : signatureLine}</section>`;
 }

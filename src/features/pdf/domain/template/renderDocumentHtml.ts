@@ -1,12 +1,12 @@
 import type { PrintedDocument } from '../printedDocument';
 import { html } from './html';
-import { renderSettlement, renderSignatureLine, renderTerms } from './renderClosing';
+import { renderAgreement, renderSettlement } from './renderClosing';
 import { renderLetterhead, renderSummary } from './renderHeader';
 import { renderWorkTable } from './renderWorkTable';
 import { STYLESHEET } from './stylesheet';
 
 /** Returns a page that has no script and loads no resource. */
-export function renderDocumentHtml(printed: PrintedDocument, logoDataUri: string | null): string {
+export function renderDocumentHtml(printed: PrintedDocument, logoDataUrl: string | null): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -19,12 +19,11 @@ export function renderDocumentHtml(printed: PrintedDocument, logoDataUri: string
       </head>
       <body>
         ${[
-          renderLetterhead(printed, logoDataUri),
+          renderLetterhead(printed, logoDataUrl),
           renderSummary(printed),
           renderWorkTable(printed.work),
           renderSettlement(printed),
-          renderTerms(printed.terms),
-          printed.hasSignatureLine && renderSignatureLine(),
+          renderAgreement(printed),
         ]}
       </body>
     </html>`.source;

@@ -2,10 +2,10 @@ import type { PrintedDocument } from '../printedDocument';
 import { renderParagraphs, renderText } from './blocks';
 import { html, type Markup } from './html';
 
-export function renderLetterhead(printed: PrintedDocument, logoDataUri: string | null): Markup {
+export function renderLetterhead(printed: PrintedDocument, logoDataUrl: string | null): Markup {
   return html`<header class="letterhead">
     <div class="business">
-      ${logoDataUri && html`<img class="logo" alt="" src="${logoDataUri}" />`}
+      ${logoDataUrl && html`<img class="logo" alt="" src="${logoDataUrl}" />`}
       <div class="business-details">
         <p class="business-name">${printed.businessName}</p>
         <div class="muted">${renderParagraphs(printed.businessLines)}</div>

@@ -25,6 +25,7 @@ html {
 }
 body {
   font: 13px/19px ${FONT_STACK}; color: ${TEXT_COLOR}; background: #fff; word-break: break-word;
+  text-rendering: geometricPrecision;
 }
 b { font-weight: 600; }
 h2, .column-labels {
@@ -59,7 +60,7 @@ h1 { font-size: 30px; line-height: 34px; letter-spacing: -0.5px; color: ${ACCENT
 
 .work { width: 100%; margin-top: 20px; border-collapse: collapse; table-layout: fixed; font: inherit; }
 .row { display: table; width: 100%; border-bottom: 1px solid ${BORDER_COLOR}; }
-.description, .figure { display: table-cell; padding: 7px 12px; vertical-align: top; }
+.description, .figure { display: table-cell; padding: 6px 12px; vertical-align: top; }
 .figure { width: 112px; padding-left: 0; text-align: right; }
 .figure, .amount-row b { white-space: nowrap; font-variant-numeric: tabular-nums; }
 .column-labels { border-bottom: 2px solid ${TEXT_COLOR}; }
@@ -72,12 +73,12 @@ h1 { font-size: 30px; line-height: 34px; letter-spacing: -0.5px; color: ${ACCENT
 
 .settlement::after { content: ''; display: block; clear: both; }
 .totals { float: right; width: 44%; padding-top: 14px; }
-.amount-row { display: flex; justify-content: space-between; gap: 12px; padding: 5px 12px; }
+.amount-row { display: flex; justify-content: space-between; gap: 12px; padding: 4px 12px; }
+.total:not(:first-child) { margin-top: 3px; border-top: 2px solid ${TEXT_COLOR}; }
 .total { padding-top: 7px; padding-bottom: 7px; font-size: 16px; font-weight: 700; }
-.total:not(:first-child) { border-top: 2px solid ${TEXT_COLOR}; }
 .total b { font-weight: 700; }
-.balance { border-radius: 6px; font-weight: 600; background: ${ACCENT_FILL}; }
-.remarks { width: 50%; padding-top: 5px; }
+.balance { margin-top: 2px; border-radius: 6px; font-weight: 600; background: ${ACCENT_FILL}; }
+.remarks { width: 50%; padding-top: 4px; }
 .remark { padding-top: 16px; }
 .payments .amount-row { padding: 0 0 3px; }
 
