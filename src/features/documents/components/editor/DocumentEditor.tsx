@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getDocumentTitle } from '../../../../shared/domain/documentStatus';
 import {
   FormTextField,
@@ -9,12 +9,13 @@ import {
   Section,
   useScrollRef,
 } from '../../../../shared/ui';
-import type { FieldHandle } from '../../../../shared/ui/forms/Field';
 import { useEditorCommands } from '../../hooks/editor/useEditorCommands';
 import { useEditorSave } from '../../hooks/editor/useEditorSave';
 import { useSavedItem } from '../../hooks/editor/useEditorSession';
 import { useEditorState } from '../../hooks/editor/useEditorState';
+import { useErrorFocus } from '../../hooks/editor/useErrorFocus';
 import { useLineActions } from '../../hooks/editor/useLineActions';
+import { useMountLimit } from '../../hooks/editor/useMountLimit';
 import { useRunningTotals } from '../../hooks/editor/useRunningTotals';
 import { useSectionMenu } from '../../hooks/editor/useSectionMenu';
 import type { EditorSession } from '../../infrastructure/loadEditorSession';
@@ -29,19 +30,20 @@ import { TotalsBar } from './TotalsBar';
 export function DocumentEditor({ session }: { session: EditorSession }): ReactElement {
   const { documentId, kind, rates } = session;
   const scrollRef = useScrollRef();
-  const linesErrorRef = useRef<FieldHandle>(null);
   const state = useEditorState(session);
   const { form, values, setSheet } = state;
   const { fields, lists } = values;
   const savedItem = useSavedItem(session);
   const title = savedItem ? `${getDocumentTitle(savedItem)} ${savedItem.number}` : `New ${kind}`;
   const { totals, taxRate, contentErrors } = useRunningTotals(values, savedItem);
+  const mountLimit = useMountLimit(lists.lineItems.length);
+  const { linesErrorRef, focusError } = useErrorFocus(form, mountLimit === Infinity);
   const { saveEdit, missingContentErrors } = useEditorSave({
     session,
     state,
     savedItem,
     contentErrors,
-    revealLinesError: () => linesErrorRef.current?.focus(),
+    focusError,
   });
   const commands = useEditorCommands({ documentId, title, state, savedItem, saveEdit });
   const { addLine, editLine, setLineOrder } = useLineActions(state, rates);
@@ -84,6 +86,7 @@ export function DocumentEditor({ session }: { session: EditorSession }): ReactEl
       <LineGroups
         sections={lists.sections}
         lineItems={lists.lineItems}
+        mountLimit={mountLimit}
         currency={fields.currency}
         scrollRef={scrollRef}
         onLinePress={editLine}

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memo, useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import type { Section } from '../../../../shared/domain/entities/document';
 import type { LineItem } from '../../../../shared/domain/entities/lineItem';
 import { groupLinesBySection, type LineGroup } from '../../../../shared/domain/lineItems';
@@ -7,11 +7,9 @@ import { formatMoney } from '../../../../shared/domain/money';
 import { calculateLineSum } from '../../../../shared/domain/totals';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { ListGroup, ReorderableList, Text, type ScrollRef } from '../../../../shared/ui';
+import { MOUNT_BATCH_SIZE } from '../../hooks/editor/useMountLimit';
 import { LineRow } from './LineRow';
 import { SectionHeader } from './SectionHeader';
-
-/** Enough lines to fill a screen. The others mount in a background render. */
-const INITIAL_LINE_COUNT = 12;
 
 interface SharedProps {
   currency: string;
@@ -76,24 +74,27 @@ const MemoizedLineGroupCard = memo(LineGroupCard, dequal);
 interface LineGroupsProps extends SharedProps {
   sections: Section[];
   lineItems: LineItem[];
+  /** The result of `useMountLimit`. */
+  mountLimit: number;
 }
 
 export const LineGroups = memo(function LineGroupsView(props: LineGroupsProps): ReactNode {
-  const { sections, lineItems, ...sharedProps } = props;
-  const isFullyMounted = useDeferredValue(true, lineItems.length <= INITIAL_LINE_COUNT);
-  let remainingLineCount = isFullyMounted ? Infinity : INITIAL_LINE_COUNT;
+  const { sections, lineItems, mountLimit, ...sharedProps } = props;
+  let nextStartIndex = 0;
 
   return groupLinesBySection({ sections, lineItems }).map(group => {
-    const maxLineCount = remainingLineCount;
-    remainingLineCount -= group.lineItems.length;
+    const startIndex = nextStartIndex;
+    nextStartIndex += group.lineItems.length;
+    // The extra batch lets a section of usual size mount whole, and so be measured once.
+    const maxLineCount = mountLimit - startIndex + MOUNT_BATCH_SIZE;
     return (
-      maxLineCount > 0 && (
+      startIndex < mountLimit && (
         <MemoizedLineGroupCard
           {...sharedProps}
           key={group.section?.id ?? 'ungrouped'}
           group={group}
           hasHeader={sections.length > 0}
-          maxLineCount={maxLineCount}
+          maxLineCount={Math.min(maxLineCount, group.lineItems.length)}
         />
       )
     );

@@ -7,6 +7,9 @@ import type { Totals } from '../../../../shared/domain/totals';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { Button, Columns, Text } from '../../../../shared/ui';
 
+/** A longer total takes a smaller size, so that it fits beside the subtotal at 320 points. */
+const MAX_LARGE_TOTAL_LENGTH = 11;
+
 interface TotalsBarProps {
   totals: Totals;
   currency: string;
@@ -22,6 +25,7 @@ export function TotalsBar(props: TotalsBarProps): ReactElement {
   const { locale } = useDependencies();
   const formatAmount = (amount: number): string => formatMoney(amount, currency, locale);
   const isNegative = totals.subtotal < 0;
+  const totalText = isNegative ? '—' : formatAmount(totals.total);
 
   return (
     <>
@@ -40,10 +44,14 @@ export function TotalsBar(props: TotalsBarProps): ReactElement {
             </Text>
           </View>
         )}
-        <View accessible className="max-w-[60%] items-end">
+        <View accessible className="items-end">
           <Text variant="secondary">Total</Text>
-          <Text variant="amountMedium" numberOfLines={1} adjustsFontSizeToFit testID="editor-total">
-            {isNegative ? '—' : formatAmount(totals.total)}
+          <Text
+            variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'headerTitle' : 'amountMedium'}
+            isTabular
+            testID="editor-total"
+          >
+            {totalText}
           </Text>
         </View>
       </View>

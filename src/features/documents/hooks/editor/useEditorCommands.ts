@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Trash from 'lucide-react-native/icons/trash';
 import { Keyboard } from 'react-native';
@@ -39,8 +40,9 @@ export function useEditorCommands(options: EditorCommandOptions): EditorCommands
     return name === 'DocumentDetail' && hasSameId === true;
   }
 
-  function showDetailScreen(): void {
+  function closeAfterSave(): void {
     Keyboard.dismiss();
+    showToast('Saved');
     if (isAboveDetailScreen()) {
       leaveScreen();
     } else {
@@ -50,14 +52,13 @@ export function useEditorCommands(options: EditorCommandOptions): EditorCommands
 
   async function saveAndClose(): Promise<void> {
     if (await saveEdit({ mustBeComplete: false })) {
-      showToast('Saved');
-      showDetailScreen();
+      closeAfterSave();
     }
   }
 
   async function saveAndPreview(): Promise<void> {
     if (await saveEdit({ mustBeComplete: true })) {
-      showDetailScreen();
+      closeAfterSave();
       navigation.navigate('DocumentPreview', { documentId });
     }
   }
@@ -79,6 +80,12 @@ export function useEditorCommands(options: EditorCommandOptions): EditorCommands
 
   function showEditorMenu(): void {
     const lineActions: MenuAction[] = [
+      {
+        label: 'Add a room or job',
+        description: 'Pick a preset and measure it',
+        icon: PaintRoller,
+        onPress: () => state.setSheet({ type: 'addFromPreset' }),
+      },
       {
         label: 'Save as preset',
         description: 'Use these lines again on another job',

@@ -7,29 +7,15 @@ import { saveDocument } from '../../application/saveDocument';
 import { findMissingContent, type ContentErrors } from '../../domain/contentRules';
 import { parseEditorValues } from '../../domain/editor/editorValues';
 import type { EditorSession } from '../../infrastructure/loadEditorSession';
+import { ERROR_FIELD_NAMES, type ErrorFieldName } from './useErrorFocus';
 import type { EditorState } from './useEditorState';
-
-/** The fields that can have an error, from the top of the screen down. */
-const FIELD_ORDER = [
-  'customerId',
-  'serviceAddress',
-  'dueDate',
-  'validUntil',
-  'lineItems',
-  'discount',
-  'depositRequested',
-  'taxLabel',
-  'taxRate',
-  'currency',
-  'notes',
-] as const;
 
 interface EditorSaveOptions {
   session: EditorSession;
   state: EditorState;
   savedItem: DocumentListItem | null;
   contentErrors: ContentErrors;
-  revealLinesError: () => void;
+  focusError: (name: ErrorFieldName) => void;
 }
 
 interface EditorSave {
@@ -40,7 +26,7 @@ interface EditorSave {
 }
 
 export function useEditorSave(options: EditorSaveOptions): EditorSave {
-  const { session, state, savedItem, contentErrors, revealLinesError } = options;
+  const { session, state, savedItem, contentErrors, focusError } = options;
   const { form, values } = state;
   const dependencies = useDependencies();
   const { choose } = useDialog();
@@ -54,13 +40,11 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
   function revealFirstError(isCompleteRequired: boolean): boolean {
     setIsMissingContentShown(isCompleteRequired);
     const errors = { ...(isCompleteRequired && missingContent), ...contentErrors };
-    const name = FIELD_ORDER.find(
+    const name = ERROR_FIELD_NAMES.find(
       field => errors[field] || (field !== 'lineItems' && form.getFieldState(field).invalid),
     );
-    if (name === 'lineItems') {
-      revealLinesError();
-    } else if (name) {
-      form.setFocus(name);
+    if (name) {
+      focusError(name);
     }
     return name !== undefined;
   }

@@ -70,6 +70,7 @@ export function useSheetActions({ values, setLists, setSheet }: EditorState): Sh
         ...putSection(lists, group, lists.sections.length),
         terms: addTerms(lists.terms, terms),
       }));
+      showToast(`Added ${group.section.name}`);
     },
     replaceSection(group) {
       applyEdit(lists => putSection(lists, group, findSectionIndex(lists, group.section.id)));

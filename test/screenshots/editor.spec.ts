@@ -1,0 +1,125 @@
+import type { Page } from '@playwright/test';
+import { createMeasuredSection } from '../../src/features/estimating/domain/createSection';
+import { getBuiltInPreset } from '../../src/features/presets/domain/builtInPresets';
+import { BUILT_IN_CLAUSES } from '../../src/features/terms/domain/builtInClauses';
+import type { Document } from '../../src/shared/domain/entities/document';
+import { DEFAULT_RATES } from '../../src/shared/domain/entities/rates';
+import { launchWithRecords } from '../e2e/support/launchWithRecords';
+import { buildBusiness, buildCustomer, buildLineItem, buildQuote } from '../support/builders';
+import { expect, test } from './support/fixtures';
+
+const ROOMS = ['Bedroom', 'Hallway'].map(name =>
+  createMeasuredSection({
+    preset: getBuiltInPreset('preset-interiorRoom'),
+    rates: DEFAULT_RATES,
+    name,
+  }),
+);
+
+const TWO_ROOM_QUOTE = buildQuote({
+  taxRate: 8,
+  depositRequested: 30,
+  depositType: 'percent',
+  notes: 'We can start the week of March 22.',
+  sections: ROOMS.map(room => room.section),
+  lineItems: ROOMS.flatMap(room => room.lineItems),
+  terms: BUILT_IN_CLAUSES.slice(0, 2).map(({ id, title, body }) => ({ clauseId: id, title, body })),
+});
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+async function openEditor(page: Page, quote: Document, customer = buildCustomer()) {
+  await launchWithRecords(page, {
+    business: [buildBusiness()],
+    customers: [customer],
+    documents: [quote],
+  });
+  await pressButton(page, /Q-0001/);
+  await pressButton(page, 'Edit');
+  await page.getByTestId('editor-total').waitFor();
+}
+
+test.beforeEach(({ openApp }) => openApp());
+
+test('a new quote', async ({ page, captureScreen }) => {
+  await launchWithRecords(page, { business: [buildBusiness({ defaultTaxRate: 8 })] });
+  await pressButton(page, 'New Quote');
+  await page.getByText('No lines yet').waitFor();
+  await captureScreen('editor-empty');
+
+  await pressButton(page, 'Preview');
+  await page.getByText('Choose a customer first.').waitFor();
+  await captureScreen('editor-missing-content');
+
+  await pressButton(page, 'Add line');
+  await page.getByLabel('Quantity').fill('0');
+  await pressButton(page, 'Save line');
+  await captureScreen('editor-line-errors');
+
+  await page.evaluate(() => window.brushbook.launchApp());
+  await page.getByText('Pick up where you left off?').waitFor();
+  await captureScreen('editor-recovery');
+});
+
+test('a filled quote', async ({ page, captureScreen }) => {
+  await openEditor(page, TWO_ROOM_QUOTE);
+  await captureScreen('editor-filled');
+
+  await pressButton(page, /^Bedroom section/);
+  await captureScreen('editor-section-menu');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Wall paint/);
+  await page.getByLabel('Product', { exact: true }).fill('Duration Home');
+  await page.getByLabel('Color', { exact: true }).fill('Sea Salt');
+  await pressButton(page, /^Save line/);
+  await pressButton(page, /^Wall paint/);
+  await captureScreen('editor-paint-line');
+  await pressButton(page, 'Close');
+
+  await page.getByRole('button', { name: 'Write a clause' }).scrollIntoViewIfNeeded();
+  await captureScreen('editor-terms');
+
+  await pressButton(page, new RegExp(`^${BUILT_IN_CLAUSES[0]?.title}`));
+  await captureScreen('editor-clause');
+});
+
+test('a refused save scrolls to the first error', async ({ page, captureScreen }) => {
+  await openEditor(page, { ...TWO_ROOM_QUOTE, discount: 9000 });
+
+  await pressButton(page, 'Save draft');
+
+  await expect(page.getByText(/^The discount can't be more/)).toBeInViewport();
+  await captureScreen('editor-discount-error');
+});
+
+test('long text and large amounts', async ({ page, captureScreen }) => {
+  const name = 'Wolfeschlegelsteinhausen-Bergerdorff Property Management LLC';
+  const lineItems = [
+    buildLineItem({ sectionId: 'wing', description: name, quantity: 24_500.25, unitPrice: 55 }),
+    buildLineItem({ id: 'line-2', description: 'Lift', unit: 'flat', quantity: 1, taxable: false }),
+  ];
+  const sections = [{ id: 'wing', name, measurement: null }];
+  const quote = buildQuote({ sections, lineItems, taxRate: 8.875, serviceAddress: name });
+
+  await openEditor(page, quote, buildCustomer({ name }));
+  await captureScreen('editor-long-text');
+});
+
+test('dragging a line reorders it', async ({ page, captureScreen }) => {
+  const lineItems = ['Sand', 'Prime', 'Paint'].map(id => buildLineItem({ id, description: id }));
+  await openEditor(page, buildQuote({ lineItems }));
+  const handle = page.getByRole('button', { name: 'Reorder Sand' });
+
+  await handle.hover();
+  const { x, y } = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + 22, y + 150, { steps: 30 });
+  await page.mouse.up();
+  await captureScreen('editor-reordered');
+  await pressButton(page, 'Save draft');
+
+  await expect(page.getByText(/^(Sand|Prime|Paint)$/)).toHaveText(['Prime', 'Paint', 'Sand']);
+});
