@@ -1,22 +1,23 @@
+import { z } from 'zod';
 import { countDaysBetween, formatRecentDate, type CalendarDate } from './calendarDate';
-import type { DocumentSummary } from './documentSummary';
+import { documentSummarySchema } from './documentSummary';
 import type { Document } from './entities/document';
 import { formatCount } from './text';
 
-export type DocumentStatus = Document['status'] | 'converted' | 'paid';
-
-export type DisplayStatus = DocumentStatus | 'overdue';
-
 /** A summary with everything that follows from its payments, invoices and customer. */
-export interface DocumentListItem extends Omit<DocumentSummary, 'status'> {
-  status: DocumentStatus;
-  customerName: string | null;
-  amountPaid: number;
+export const documentListItemSchema = documentSummarySchema.extend({
+  status: z.enum([...documentSummarySchema.shape.status.options, 'converted', 'paid']),
+  customerName: z.string().nullable(),
+  amountPaid: z.number(),
   /** Negative when two phones recorded more than the total between them. */
-  balanceDue: number;
-  convertedInvoiceId: string | null;
-  searchText: string;
-}
+  balanceDue: z.number(),
+  convertedInvoiceId: z.string().nullable(),
+  searchText: z.string(),
+});
+
+export type DocumentListItem = z.infer<typeof documentListItemSchema>;
+export type DocumentStatus = DocumentListItem['status'];
+export type DisplayStatus = DocumentStatus | 'overdue';
 
 export const STATUS_LABELS: Record<DisplayStatus, string> = {
   draft: 'Draft',

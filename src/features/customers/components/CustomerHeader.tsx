@@ -42,18 +42,16 @@ export function CustomerHeader({ customer, items, onEdit }: CustomerHeaderProps)
       )}
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
-          <Avatar name={customer.name} size="large" />
-          <View className="flex-1 gap-0.5">
-            <Text role="heading" variant="heading" numberOfLines={4}>
-              {customer.name}
-            </Text>
-            {contactLines.length > 0 && (
-              <Text variant="secondary" selectable numberOfLines={6}>
-                {contactLines.join('\n')}
-              </Text>
-            )}
-          </View>
+          <Avatar name={customer.name} />
+          <Text role="heading" variant="headerTitle" numberOfLines={4} className="flex-1">
+            {customer.name}
+          </Text>
         </View>
+        {contactLines.length > 0 && (
+          <Text variant="label" weight="regular" tone="muted" selectable numberOfLines={6}>
+            {contactLines.join('\n')}
+          </Text>
+        )}
         <View className="border-t border-border pt-3">
           <Text variant="secondary">Owes you</Text>
           {receivables.length === 0 && <Text variant="amountMedium">Nothing</Text>}

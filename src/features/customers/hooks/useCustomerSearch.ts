@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Customer } from '../../../shared/domain/entities/customer';
 import { useLiveRecords } from '../../../shared/infrastructure/query/storeQueries';
 import { indexCustomers, searchCustomers } from '../domain/customerSearch';
@@ -11,11 +11,10 @@ interface CustomerSearch {
 
 export function useCustomerSearch(query: string, isArchived: boolean): CustomerSearch {
   const customersQuery = useLiveRecords('customers');
-  const appliedQuery = useDeferredValue(query);
   const entries = useMemo(() => indexCustomers(customersQuery.data ?? []), [customersQuery.data]);
   const matches = useMemo(
-    () => searchCustomers(entries, appliedQuery, isArchived),
-    [entries, appliedQuery, isArchived],
+    () => searchCustomers(entries, query, isArchived),
+    [entries, query, isArchived],
   );
   return { customersQuery, matches };
 }

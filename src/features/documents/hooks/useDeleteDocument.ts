@@ -1,4 +1,4 @@
-import { getDocumentTitle, type DocumentListItem } from '../../../shared/domain/documentStatus';
+import type { DocumentListItem } from '../../../shared/domain/documentStatus';
 import { formatMoney } from '../../../shared/domain/money';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useAction, useDialog } from '../../../shared/ui';
@@ -23,7 +23,7 @@ export function useDeleteDocument(): (item: DocumentListItem) => Promise<boolean
   const runAction = useAction();
   return async item => {
     const isConfirmed = await confirm({
-      title: `Delete ${getDocumentTitle(item).toLowerCase()} ${item.number}?`,
+      title: `Delete ${item.number}?`,
       message: describeDeletion(item, dependencies.locale),
       confirmLabel: 'Delete',
       isDestructive: true,

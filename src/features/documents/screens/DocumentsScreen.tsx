@@ -6,7 +6,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import type { DocumentKind } from '../../../shared/domain/entities/document';
-import { useBusiness, useDocumentList } from '../../../shared/infrastructure/query/storeQueries';
+import { useBusiness } from '../../../shared/infrastructure/query/storeQueries';
 import {
   Button,
   EmptyState,
@@ -19,12 +19,13 @@ import {
 import { BackupNotice } from '../../backup';
 import { useDocumentAllowance } from '../../subscription';
 import { FilterableDocumentList } from '../components/list/FilterableDocumentList';
+import { useDocumentsWithFirstRows } from '../hooks/useDocumentsWithFirstRows';
 
 export function DocumentsScreen(): ReactElement {
   const navigation = useNavigation();
   const { showMenu } = useMenu();
   const requestAllowance = useDocumentAllowance();
-  const listQuery = useDocumentList();
+  const { listQuery, isComplete } = useDocumentsWithFirstRows();
   const businessQuery = useBusiness();
   const hasDocuments = listQuery.data?.some(item => !item.deleted) ?? false;
 
@@ -109,7 +110,11 @@ export function DocumentsScreen(): ReactElement {
           hasDocuments ? (
             <QueryView query={businessQuery}>
               {business => (
-                <FilterableDocumentList items={items} businessCurrency={business.currency} />
+                <FilterableDocumentList
+                  items={items}
+                  isLoading={!isComplete}
+                  businessCurrency={business.currency}
+                />
               )}
             </QueryView>
           ) : (

@@ -21,7 +21,10 @@ function getItemId(item: { id: string }): string {
   return item.id;
 }
 
-/** A virtualized list of bordered groups, for a `Screen` with a `fixed` body. */
+/**
+ * A virtualized list of bordered groups, for a `Screen` with a `fixed` body. Do not change `items`
+ * in a transition or a deferred value: FlashList mutates its layout while it renders.
+ */
 export function GroupedList<Item extends { id: string }>({
   items,
   getGroup,

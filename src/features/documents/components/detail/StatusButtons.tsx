@@ -76,7 +76,7 @@ export function StatusButtons({ details, paymentActions }: StatusButtonsProps): 
 
   const buttons = listButtons().flatMap(button => button || []);
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-2">
       {buttons.map((button, index) => (
         <Button
           key={button.label}

@@ -29,7 +29,7 @@ export function SummaryCard({ details }: { details: DocumentDetails }): ReactEle
           className="min-h-[44px] flex-1 justify-center gap-0.5 active:opacity-70"
         >
           <Text
-            variant="heading"
+            variant="headerTitle"
             tone={item.customerName === null ? 'muted' : 'default'}
             numberOfLines={3}
           >

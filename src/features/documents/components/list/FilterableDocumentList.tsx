@@ -1,8 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DocumentListItem } from '../../../../shared/domain/documentStatus';
 import { useToday } from '../../../../shared/infrastructure/useToday';
-import { DocumentList, SearchField } from '../../../../shared/ui';
+import { DocumentList, LoadingState, SearchField } from '../../../../shared/ui';
 import { BackupNotice } from '../../../backup';
 import { EMPTY_FILTER, filterDocuments } from '../../domain/filterDocuments';
 import { FilterChips } from './FilterChips';
@@ -11,20 +11,19 @@ import { OwedBanner } from './OwedBanner';
 
 interface FilterableDocumentListProps {
   items: readonly DocumentListItem[];
+  /** Whether `items` is only the top of the list so far. */
+  isLoading: boolean;
   businessCurrency: string;
 }
 
 export function FilterableDocumentList({
   items,
+  isLoading,
   businessCurrency,
 }: FilterableDocumentListProps): ReactElement {
   const today = useToday();
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const appliedFilter = useDeferredValue(filter);
-  const matches = useMemo(
-    () => filterDocuments(items, appliedFilter, today),
-    [items, appliedFilter, today],
-  );
+  const matches = useMemo(() => filterDocuments(items, filter, today), [items, filter, today]);
 
   return (
     <DocumentList
@@ -32,7 +31,12 @@ export function FilterableDocumentList({
       header={
         <View className="-mb-1 gap-3 pt-0.5">
           <BackupNotice />
-          <OwedBanner items={items} businessCurrency={businessCurrency} onFilter={setFilter} />
+          <OwedBanner
+            items={items}
+            isLoading={isLoading}
+            businessCurrency={businessCurrency}
+            onFilter={setFilter}
+          />
           <SearchField
             label="Search documents"
             placeholder="Customer or number"
@@ -42,7 +46,13 @@ export function FilterableDocumentList({
           <FilterChips filter={filter} onChange={setFilter} />
         </View>
       }
-      emptyState={<NoResults filter={appliedFilter} onClear={() => setFilter(EMPTY_FILTER)} />}
+      emptyState={
+        isLoading ? (
+          <LoadingState />
+        ) : (
+          <NoResults filter={filter} onClear={() => setFilter(EMPTY_FILTER)} />
+        )
+      }
     />
   );
 }

@@ -9,6 +9,8 @@ import { useToday } from '../../../../shared/infrastructure/useToday';
 import { Text } from '../../../../shared/ui';
 import { EMPTY_FILTER, type DocumentFilter } from '../../domain/filterDocuments';
 
+const PENDING_FIGURE = '…';
+
 function BannerLink({
   figure,
   label,
@@ -36,12 +38,19 @@ function BannerLink({
 
 interface OwedBannerProps {
   items: readonly DocumentListItem[];
+  /** While `items` is only the top of the list, the figures are held back. */
+  isLoading: boolean;
   /** Shown first, and as zero when nothing is owed. */
   businessCurrency: string;
   onFilter: (filter: DocumentFilter) => void;
 }
 
-export function OwedBanner({ items, businessCurrency, onFilter }: OwedBannerProps): ReactElement {
+export function OwedBanner({
+  items,
+  isLoading,
+  businessCurrency,
+  onFilter,
+}: OwedBannerProps): ReactElement {
   const { locale } = useDependencies();
   const today = useToday();
   const receivables = useMemo(() => calculateReceivables(items, today), [items, today]);
@@ -65,21 +74,21 @@ export function OwedBanner({ items, businessCurrency, onFilter }: OwedBannerProp
           Owed to you
         </Text>
         <Text variant="amountLarge" tone="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(main.owed, main.currency, locale)}
+          {isLoading ? PENDING_FIGURE : formatMoney(main.owed, main.currency, locale)}
         </Text>
-        {otherAmounts.length > 0 && (
+        {!isLoading && otherAmounts.length > 0 && (
           <Text variant="amount" tone="onPrimary">{`and ${otherAmounts.join(', ')}`}</Text>
         )}
       </View>
       <View className="h-px bg-primary-foreground opacity-30" />
       <View className="flex-row flex-wrap gap-x-6">
         <BannerLink
-          figure={overdueAmounts.join(', ') || 'Nothing'}
+          figure={isLoading ? PENDING_FIGURE : overdueAmounts.join(', ') || 'Nothing'}
           label="overdue"
           onPress={() => onFilter({ ...EMPTY_FILTER, status: 'overdue' })}
         />
         <BannerLink
-          figure={formatCount(waitingCount, 'quote')}
+          figure={isLoading ? PENDING_FIGURE : formatCount(waitingCount, 'quote')}
           label="waiting"
           onPress={() => onFilter({ ...EMPTY_FILTER, type: 'quote', status: 'sent' })}
         />

@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+import { buildInvoice, buildPayment } from '../../../../test/support/builders';
+import { pressLabel, pressText, renderAppWithRecords } from '../../../../test/support/editorDriver';
+
+async function openCustomer() {
+  await renderAppWithRecords({
+    documents: [buildInvoice({ status: 'sent' })],
+    payments: [buildPayment({ amount: 120 })],
+  });
+  await pressLabel('Customers');
+  await pressText('90 Quarry Road, Springfield');
+}
+
+test('the page shows the balance that the customer owes', async () => {
+  await openCustomer();
+
+  expect(await screen.findByText('$380.00 overdue')).toBeOnTheScreen();
+});
+
+test('deleting a customer with documents offers to archive them', async () => {
+  await openCustomer();
+  await pressLabel('More actions');
+  await pressText('Delete');
+  await screen.findByText("This customer can't be deleted");
+
+  await pressLabel('Archive');
+
+  expect(await screen.findByText(/^Archived: /)).toBeOnTheScreen();
+});
