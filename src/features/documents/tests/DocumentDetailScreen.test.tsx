@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildInvoice, buildPayment, buildQuote } from '../../../../test/support/builders';
+import {
+  listStoredDocuments,
+  pressLabel,
+  pressText,
+  typeInto,
+} from '../../../../test/support/editorDriver';
+import { openDocument } from '../../../../test/support/openDocument';
+
+const sentInvoice = buildInvoice({ status: 'sent' });
+
+test('Convert records a requested deposit that was received', async () => {
+  await openDocument(buildQuote({ status: 'accepted', depositRequested: 200 }));
+
+  await pressLabel('Convert to invoice');
+  await pressLabel('Yes, received');
+  await pressLabel('Save and convert');
+
+  await screen.findByRole('heading', { name: 'Invoice INV-0001' });
+  expect(screen.getByText('$300.00')).toBeOnTheScreen();
+});
+
+test('an overpayment gets a message and keeps the typed amount', async () => {
+  await openDocument(sentInvoice);
+  await pressLabel('Add payment');
+
+  await typeInto('Amount', '500,01');
+  await pressLabel('Save payment');
+
+  expect(await screen.findByText("That's more than the $500.00 still due.")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500,01');
+});
+
+test('a failed payment write keeps the sheet and says so', async () => {
+  const { services } = await openDocument(sentInvoice);
+  await pressLabel('Add payment');
+  await typeInto('Amount', '120');
+  services.storage.failAtWrite(1);
+
+  await pressLabel('Save payment');
+
+  expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('120');
+});
+
+test('undoing Paid removes only the last payment', async () => {
+  const remainder = buildPayment({
+    id: 'remainder',
+    amount: 400,
+    createdAt: '2027-02-01T12:00:00.000Z',
+  });
+  await openDocument(sentInvoice, { payments: [remainder, buildPayment({ amount: 100 })] });
+
+  await pressLabel('Undo paid');
+  await pressLabel('Remove payment');
+
+  expect(await screen.findByText('$100.00 of $500.00 paid')).toBeOnTheScreen();
+});
+
+test('deleting a document says what was paid', async () => {
+  await openDocument(sentInvoice, { payments: [buildPayment({ amount: 100 })] });
+
+  await pressLabel('More actions');
+  await pressText('Delete');
+
+  expect(await screen.findByText(/^\$100\.00 was paid on it/)).toBeOnTheScreen();
+});
+
+test('editing an accepted quote asks first', async () => {
+  await openDocument(buildQuote({ status: 'accepted' }));
+
+  await pressLabel('Edit');
+
+  expect(await screen.findByText('Edit this quote?')).toBeOnTheScreen();
+});
+
+test('a double tap on Duplicate makes one copy', async () => {
+  const app = await openDocument(buildQuote());
+  const button = await screen.findByLabelText('Duplicate');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByLabelText('Save draft');
+  expect(await listStoredDocuments(app)).toHaveLength(2);
+});
