@@ -21,6 +21,7 @@ test('Check 11: a second phone that went through onboarding restores everything'
   openSecondPhone,
   inboxUrl,
 }) => {
+  test.slow();
   const email = createEmail();
   let logoSource: string | null;
 

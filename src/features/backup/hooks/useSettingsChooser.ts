@@ -10,15 +10,16 @@ export function useSettingsChooser(): SettingsChooser {
 
   function describeSettings({ business, rates }: Settings): string {
     const laborRate = formatMoney(rates.laborPerHour, business.currency, locale);
-    return `${business.name || 'No business name'}, labor ${laborRate} an hour`;
+    return `${business.name || 'No business name'}, labor ${laborRate}/h`;
   }
 
   return (local, remote) =>
     dialog.choose({
       title: 'Which business details and rates?',
       message: [
-        'This phone and your backup differ. Your documents are kept either way.',
-        `Backup: ${describeSettings(remote)}\nThis phone: ${describeSettings(local)}`,
+        'Your documents are kept either way.',
+        `Backup: ${describeSettings(remote)}`,
+        `This phone: ${describeSettings(local)}`,
       ].join('\n\n'),
       options: [
         { value: 'backup', label: "Use the backup's" },

@@ -15,6 +15,7 @@ export class GzipFileWriter {
   private readonly gzip = new Gzip({ level: 3, mem: 4 }, chunk => this.outputChunks.push(chunk));
   private outputChunks: Uint8Array[] = [];
   private bufferedText = '';
+  private hasFlushed = false;
 
   constructor(files: FileService, file: AppFile) {
     this.files = files;
@@ -41,6 +42,11 @@ export class GzipFileWriter {
     for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_BYTES) {
       await yieldToEventLoop();
       this.gzip.push(bytes.subarray(offset, offset + INPUT_CHUNK_BYTES));
+      if (!this.hasFlushed) {
+        // Until its first flush, fflate collects 96 kB and then compresses it in one step.
+        this.gzip.flush();
+        this.hasFlushed = true;
+      }
     }
   }
 
