@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { Chip, ChipRow, TextField } from '../../../shared/ui';
 
@@ -21,7 +22,13 @@ export function SectionNameChips({
 }: SectionNameChipsProps): ReactElement {
   return (
     <>
-      <ChipRow label="Section name">
+      <ChipRow label="Suggested names">
+        <Chip
+          label="Name"
+          icon={Pencil}
+          isSelected={value.isTyped}
+          onPress={() => onChange({ ...value, isTyped: true })}
+        />
         {suggestions.map(name => (
           <Chip
             key={name}
@@ -30,15 +37,10 @@ export function SectionNameChips({
             onPress={() => onChange({ name, isTyped: false })}
           />
         ))}
-        <Chip
-          label="Other…"
-          isSelected={value.isTyped}
-          onPress={() => onChange({ ...value, isTyped: true })}
-        />
       </ChipRow>
       {value.isTyped && (
         <TextField
-          label="Name"
+          label="Section name"
           value={value.name}
           onChange={name => onChange({ name, isTyped: true })}
           maxLength={MAX_NAME_LENGTH}

@@ -44,7 +44,7 @@ const SIZE_WORDING: Record<SizeBasis, SizeWording> = {
   wallArea: { label: 'Wall area', unit: 'sq ft', phrase: 'sq ft of wall' },
   upperWallArea: { label: 'Wall above 12 ft', unit: 'sq ft', phrase: 'sq ft above 12 ft' },
   buildingWallArea: { label: 'All inside walls', unit: 'sq ft', phrase: 'sq ft of wall' },
-  faceArea: { label: 'One wall', unit: 'sq ft', phrase: 'sq ft of wall' },
+  faceArea: { label: 'Area of one wall', unit: 'sq ft', phrase: 'sq ft of wall' },
   floorArea: { label: 'Ceiling area', unit: 'sq ft', phrase: 'sq ft of ceiling' },
   perimeter: { label: 'Trim length', unit: 'ft', phrase: 'ft of trim' },
 };

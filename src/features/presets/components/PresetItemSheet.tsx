@@ -77,7 +77,7 @@ export function PresetItemSheet({
   function formatTypicalLine(line: PresetItem): string {
     const quantity = calculateItemQuantity(line, preset.defaultInput, rates.sqftPerGallon);
     const unitPrice = formatMoney(getUnitPrice(line, rates), currency, locale);
-    return `${formatQuantity({ quantity, unit: line.unit }, locale)} × ${unitPrice} on a typical job`;
+    return `Typically ${formatQuantity({ quantity, unit: line.unit }, locale)} × ${unitPrice}`;
   }
 
   return (
