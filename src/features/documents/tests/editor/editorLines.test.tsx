@@ -152,3 +152,19 @@ test('a one-off clause is saved on the document', async () => {
     { clauseId: null, title: 'Parking', body: 'The driveway stays clear.' },
   ]);
 });
+
+test('measuring again updates the section and keeps a typed quantity', async () => {
+  await renderEditor(buildQuote({ lineItems: [] }));
+  await addPreset('Interior room');
+  await pressText('Wall paint');
+  await typeInto('Quantity', '7');
+  await submitLine();
+
+  await pressLabel(/ section, /);
+  await pressLabel('Measure again');
+  await typeInto('Length', '20');
+  await pressLabel(/^Update lines/);
+
+  expect(await screen.findByText('20 × 12 × 8 ft')).toBeOnTheScreen();
+  expect(screen.getByText('7 gal × $50.00')).toBeOnTheScreen();
+});

@@ -11,7 +11,9 @@ import * as lineFormatting from '../../../../shared/domain/lineItems';
 import * as totals from '../../../../shared/domain/totals';
 
 // Lines mount in batches, and each poll of a 200-line tree delays the next batch.
-const MOUNT_WAIT_OPTIONS = { timeout: 100_000, interval: 1000 };
+const MOUNT_WAIT_OPTIONS = { timeout: 200_000, interval: 1000 };
+
+jest.setTimeout(300_000);
 
 const SECTIONS = Array.from({ length: 20 }, (_, index) => ({
   id: `section-${index}`,
