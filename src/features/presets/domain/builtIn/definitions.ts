@@ -72,6 +72,8 @@ export function defineItem(
   };
 }
 
+export const SET_UP = defineItem('prep', 'Protect, set up and clean up', 1);
+
 export function defineSupplies(description: string, fixedPrice: number): ItemDefinition {
   return {
     ...KIND_DEFAULTS.materials,

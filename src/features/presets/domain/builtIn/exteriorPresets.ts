@@ -5,6 +5,7 @@ import {
   defineItem,
   definePreset,
   defineSupplies,
+  SET_UP,
   EXTERIOR_TOPICS,
 } from './definitions';
 
@@ -60,7 +61,7 @@ export const DECK = definePreset({
   workUnitLabel: 'Steps',
   topics: [...EXTERIOR_TOPICS, 'dryingAndCuring'],
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Wash and brighten', 1.5, applyOnce('floorArea', 150)),
     defineItem('prep', 'Sand boards and set nails', 2, applyOnce('floorArea', 100)),
     defineItem('labor', 'Stain deck floor', 2.75, applyPerCoat('floorArea', 150)),
@@ -80,7 +81,7 @@ export const FENCE = definePreset({
   optionalSurfaces: ['secondSide'],
   topics: EXTERIOR_TOPICS,
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Wash fence', 1.5, applyOnce('faceArea', 400)),
     defineItem('labor', 'Stain fence, one side', 11, applyPerCoat('faceArea', 110)),
     defineItem('prep', 'Wash second side', 1.5, applyOnce('faceArea', 400), 'secondSide'),

@@ -1,4 +1,11 @@
-import { applyOnce, COVERAGE, defineItem, definePreset, defineSupplies } from './definitions';
+import {
+  applyOnce,
+  COVERAGE,
+  defineItem,
+  definePreset,
+  defineSupplies,
+  SET_UP,
+} from './definitions';
 
 export const DRYWALL_PREP = definePreset({
   key: 'drywallPrep',
@@ -8,7 +15,7 @@ export const DRYWALL_PREP = definePreset({
   workUnitLabel: 'Holes',
   topics: ['scope', 'existingSurfaces', 'preparation', 'furniture', 'payment'],
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Repair small holes', 3, applyOnce('workUnitCount', 0.75)),
     defineItem('prep', 'Fill dents, cracks and nail pops', 1.25, applyOnce('wallArea', 300)),
     defineItem('prep', 'Sand and dust off', 2, applyOnce('wallArea', 200)),
@@ -24,7 +31,7 @@ export const WALLPAPER_REMOVAL = definePreset({
   category: 'wallpaperRemoval',
   topics: ['scope', 'existingSurfaces', 'preparation', 'furniture', 'payment'],
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Strip wallpaper', 9.25, applyOnce('wallArea', 40)),
     defineItem('prep', 'Wash off paste', 2.5, applyOnce('wallArea', 150)),
     defineItem('prep', 'Patch and sand walls', 1.25, applyOnce('wallArea', 300)),

@@ -5,6 +5,7 @@ import {
   defineItem,
   definePreset,
   defineSupplies,
+  SET_UP,
   INTERIOR_TOPICS,
 } from './definitions';
 
@@ -15,7 +16,7 @@ export const INTERIOR_ROOM = definePreset({
   optionalSurfaces: ['ceiling'],
   topics: INTERIOR_TOPICS,
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Patch and sand walls', 1.25, applyOnce('wallArea', 300), 'walls'),
     defineItem('labor', 'Paint ceiling', 2.75, applyPerCoat('floorArea', 130), 'ceiling'),
     defineItem('labor', 'Paint walls', 5, applyPerCoat('wallArea', 150), 'walls'),
@@ -50,7 +51,7 @@ export const CEILINGS = definePreset({
   category: 'ceilings',
   topics: INTERIOR_TOPICS,
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Patch and spot-prime ceiling', 0.75, applyOnce('floorArea', 300)),
     defineItem('labor', 'Paint ceiling', 2.75, applyPerCoat('floorArea', 130)),
     defineItem('paint', 'Ceiling paint', 1, applyPerCoat('floorArea', COVERAGE)),
@@ -65,7 +66,7 @@ export const TRIM_AND_DOORS = definePreset({
   measurements: { lengthFeet: 20, widthFeet: 15, doorCount: 3, windowCount: 4 },
   topics: [...INTERIOR_TOPICS, 'dryingAndCuring'],
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 1),
+    SET_UP,
     defineItem('prep', 'Sand, fill and caulk trim', 1.25, applyOnce('perimeter', 60), 'trim'),
     defineItem('prep', 'Sand doors and mask hardware', 0.75, applyOnce('doorCount', 0.25), 'doors'),
     defineItem('labor', 'Paint baseboards', 1.75, applyPerCoat('perimeter', 80), 'trim'),
