@@ -108,7 +108,8 @@ export class FakeBackend {
       case 'DELETE /account':
         return this.deleteAccount(email);
       case 'PUT /backup':
-        return this.putBackup(email, await request.formData());
+        // React Native's typings declare a FormData without the methods that read it.
+        return this.putBackup(email, (await request.formData()) as unknown as FormData);
       case 'GET /backup':
         return this.backupByEmail.has(email)
           ? Response.json(this.backupByEmail.get(email))

@@ -6,6 +6,7 @@ import { getBackupMetaState } from '../infrastructure/backupState';
 import { SESSION_STATE } from '../../../shared/infrastructure/api/session';
 import { requestCode } from '../../account/application/requestCode';
 import { signIn } from '../../account/application/signIn';
+import { createBackup } from '../application/createBackup';
 import { restoreBackup } from '../application/restoreBackup';
 import { resumeInterruptedRestore } from '../application/resumeInterruptedRestore';
 import { decodeSnapshot } from '../domain/decodeSnapshot';
@@ -45,6 +46,16 @@ export async function createPhone(records: Partial<Collections> = {}, backend = 
   await writeRecords(phone.store, records);
   await signInPhone(phone);
   return phone;
+}
+
+/** The first phone has backed up `firstRecords`; the second has not restored yet. */
+export async function createTwoPhones(
+  firstRecords: Partial<Collections>,
+  secondRecords: Partial<Collections> = {},
+) {
+  const first = await createPhone(firstRecords);
+  await createBackup(first);
+  return { first, second: await createPhone(secondRecords, first.backend) };
 }
 
 /** Answers a first merge's question with the backup's settings. */

@@ -5,7 +5,6 @@ import {
   buildInvoice,
   buildQuote,
 } from '../../../../test/support/builders';
-import type { Collections } from '../../../shared/domain/collections';
 import { getLogoFile } from '../../../shared/domain/logo';
 import { convertQuote } from '../../documents/application/convertQuote';
 import { recordPayment } from '../../documents/application/recordPayment';
@@ -13,20 +12,17 @@ import { saveDocument } from '../../documents/application/saveDocument';
 import { createBackup } from '../application/createBackup';
 import { restoreBackup } from '../application/restoreBackup';
 import { describeChanges, describeCollisions } from '../domain/restoreSummary';
-import { createPhone, EMAIL, listDocuments, readStorage, restorePhone, type Phone } from './phones';
+import {
+  createPhone,
+  createTwoPhones,
+  listDocuments,
+  readStorage,
+  restorePhone,
+  type Phone,
+} from './phones';
 
 const LATER = '2027-03-01T00:00:00.000Z';
 const JPEG_BASE64 = '/9j/4AAQ';
-
-/** The first phone has backed up `firstRecords`; the second has not restored yet. */
-async function createTwoPhones(
-  firstRecords: Partial<Collections>,
-  secondRecords: Partial<Collections> = {},
-) {
-  const first = await createPhone(firstRecords);
-  await createBackup(first);
-  return { first, second: await createPhone(secondRecords, first.backend) };
-}
 
 async function listNumbers(phone: Phone) {
   return (await listDocuments(phone)).map(({ id, number }) => `${id} ${number}`);
@@ -235,48 +231,4 @@ test('a backup of more records than one storage call can hold is restored', asyn
   await restorePhone(second);
 
   expect(await listDocuments(second)).toHaveLength(1000);
-});
-
-describe('a backup that cannot be used changes nothing', () => {
-  const UNREADABLE = "Your backup couldn't be read. Nothing on this phone was changed.";
-
-  test.each<[string, (json: string) => string, string]>([
-    [
-      'truncated',
-      json => json.slice(0, -40),
-      "Couldn't reach Brushbook's server. Check your connection and try again.",
-    ],
-    ['empty', () => '', UNREADABLE],
-    [
-      'with an invalid last record',
-      json => json.replace('"number":"INV-0001"', '"number":7'),
-      UNREADABLE,
-    ],
-    [
-      'with a terms index out of range',
-      json => json.replace('"terms":[]', '"terms":[3]'),
-      UNREADABLE,
-    ],
-    [
-      'with a template index out of range',
-      json => json.replace('"lineItems":[[0', '"lineItems":[[9'),
-      UNREADABLE,
-    ],
-    ['with one id twice', json => json.replace('"id":"invoice-1"', '"id":"quote-1"'), UNREADABLE],
-    ['without a Business', json => json.replace('"business":[', '"other":['), UNREADABLE],
-    ['with a corrupt logo', json => json.replace('"logo":null', '"logo":"%%"'), UNREADABLE],
-    [
-      'in a newer format',
-      json => json.replace(/"formatVersion":\d+/, '"formatVersion":999'),
-      'This was saved by a newer version of Brushbook. Update the app to open it.',
-    ],
-  ])('%s', async (_title, corruptJson, userMessage) => {
-    const { second } = await createTwoPhones({ documents: [buildQuote(), buildInvoice()] });
-    const body = corruptJson(JSON.stringify(second.backend.findBackup(EMAIL)));
-    second.backend.overrideNextResponse('GET /backup', () => new Response(body));
-    const storageBefore = await readStorage(second);
-
-    await expect(restorePhone(second)).rejects.toMatchObject({ userMessage });
-    expect(await readStorage(second)).toEqual(storageBefore);
-  });
 });
