@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
-import { print } from 'react-native-print';
+// The package has only a default export, although its types declare a named one.
+import RNPrint from 'react-native-print';
 import Share from 'react-native-share';
 import type { FileExporter } from '../../domain/services';
 import { getFilePath, getFileUri } from './filePaths';
@@ -15,7 +16,7 @@ export const fileExporter: FileExporter = {
   },
 
   async printPdf(file) {
-    await print({ filePath: getFilePath(file), jobName: file.name });
+    await RNPrint.print({ filePath: getFilePath(file), jobName: file.name });
   },
 
   async saveToFiles(file, mimeType) {

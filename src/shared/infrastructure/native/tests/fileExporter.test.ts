@@ -1,10 +1,10 @@
 import { saveDocuments } from '@react-native-documents/picker';
-import { print } from 'react-native-print';
+import RNPrint from 'react-native-print';
 import Share from 'react-native-share';
 import { fileExporter } from '../fileExporter';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ CachesDirectoryPath: '/caches' }));
-jest.mock('react-native-print', () => ({ print: jest.fn() }));
+jest.mock('react-native-print', () => ({ __esModule: true, default: { print: jest.fn() } }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -41,7 +41,10 @@ test('share sends text without a URL', async () => {
 test('printPdf passes an unencoded path', async () => {
   await fileExporter.printPdf(file);
 
-  expect(print).toHaveBeenCalledWith({ filePath: '/caches/Q-1 Zoë.pdf', jobName: 'Q-1 Zoë.pdf' });
+  expect(RNPrint.print).toHaveBeenCalledWith({
+    filePath: '/caches/Q-1 Zoë.pdf',
+    jobName: 'Q-1 Zoë.pdf',
+  });
 });
 
 test('saveToFiles copies the file', async () => {
