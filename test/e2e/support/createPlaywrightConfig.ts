@@ -4,7 +4,7 @@ import { findChromium } from '../../../dev/findChromium';
 import { PORTS } from '../../../dev/ports';
 import { REPOSITORY_ROOT } from './repositoryRoot';
 
-type SuiteName = 'e2e' | 'screenshots';
+type SuiteName = 'e2e' | 'screenshots' | 'bench';
 
 export interface SuiteOptions {
   /** The mail inbox that receives the server's sign-in codes. */
@@ -12,7 +12,7 @@ export interface SuiteOptions {
 }
 
 /** Added to each development port, so that the suites and `npm run dev` can run at once. */
-const PORT_OFFSETS = { e2e: 10_000, screenshots: 20_000 };
+const PORT_OFFSETS = { e2e: 10_000, screenshots: 20_000, bench: 21_000 };
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
