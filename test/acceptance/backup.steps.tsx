@@ -10,7 +10,7 @@ import {
 import { getBuiltInPreset } from '../../src/features/presets/domain/builtInPresets';
 import { BUILT_IN_CLAUSES } from '../../src/features/terms/domain/builtInClauses';
 import { buildBusiness, buildCustomer, buildInvoice, buildQuote } from '../support/builders';
-import { addLine, chooseCustomer, pressLabel, pressText } from '../support/editorDriver';
+import { addLine, chooseCustomer, pressLabel, pressText } from '../support/screenDriver';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const EDITED_AT = '2027-02-01T00:00:00.000Z';

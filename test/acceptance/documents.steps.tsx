@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
 import { buildInvoice, buildLineItem, buildQuote } from '../support/builders';
-import { pressLabel, pressText, renderAppWithRecords } from '../support/editorDriver';
+import { pressLabel, pressText, renderAppWithRecords } from '../support/screenDriver';
 import { openDocument } from '../support/openDocument';
 import { renderApp } from '../support/renderApp';
 

@@ -13,7 +13,7 @@ import {
   saveDraft,
   typeInto,
   waitForTotal,
-} from '../support/editorDriver';
+} from '../support/screenDriver';
 
 defineFeature(loadFeature('test/acceptance/editor.feature'), test => {
   test('Check 2: A quote adds up its lines and tax', ({ given, when, and, then }) => {

@@ -17,7 +17,7 @@ defineFeature(loadFeature('test/acceptance/launch.feature'), test => {
     when('the app is killed and launched again', () => app.relaunch());
 
     then('the Documents tab is selected', () => {
-      expect(screen.getByRole('tab', { name: 'Documents' })).toBeSelected();
+      expect(screen.getByRole('button', { name: 'Documents' })).toBeSelected();
     });
   });
 });

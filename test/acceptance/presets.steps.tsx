@@ -9,7 +9,7 @@ import {
   saveDraft,
   typeInto,
   waitForEditor,
-} from '../support/editorDriver';
+} from '../support/screenDriver';
 import type { RenderedApp } from '../support/renderApp';
 
 async function openPreset(name: string) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
-import { pressLabel, renderAppWithRecords, saveDraft } from '../support/editorDriver';
+import { pressLabel, renderAppWithRecords, saveDraft } from '../support/screenDriver';
 import { FIVE_QUOTES } from '../support/freeLimit';
 
 defineFeature(loadFeature('test/acceptance/subscription.feature'), test => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { clickButton, completeSignIn, createBackup, createEmail, signIn } from './support/account';
+import { completeSignIn, createBackup, createEmail, signIn } from './support/account';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
@@ -8,7 +9,7 @@ function openTab(page: Page, name: string) {
 
 async function openBusinessSetup(page: Page) {
   await openTab(page, 'Settings');
-  await clickButton(page, /Business setup/);
+  await pressButton(page, /Business setup/);
 }
 
 function readLogoSource(page: Page) {
@@ -28,19 +29,19 @@ test('Check 11: a second phone that went through onboarding restores everything'
   await test.step('the first phone adds a logo, edits a preset and deletes a clause', async () => {
     await openApp({ data: 'sample' });
     await openBusinessSetup(page);
-    await clickButton(page, 'Add logo');
+    await pressButton(page, 'Add logo');
     logoSource = await readLogoSource(page);
-    await clickButton(page, /^Save/);
+    await pressButton(page, /^Save/);
 
     await openTab(page, 'Presets');
-    await clickButton(page, /^Ceilings/);
+    await pressButton(page, /^Ceilings/);
     await page.getByRole('textbox', { name: 'Name' }).fill('High ceilings');
-    await clickButton(page, /^Save preset/);
+    await pressButton(page, /^Save preset/);
 
     await openTab(page, 'Terms');
-    await clickButton(page, 'Furniture');
-    await clickButton(page, 'Delete clause');
-    await clickButton(page, 'Delete');
+    await pressButton(page, 'Furniture');
+    await pressButton(page, 'Delete clause');
+    await pressButton(page, 'Delete');
   });
 
   await test.step('the first phone backs up', async () => {
@@ -52,13 +53,13 @@ test('Check 11: a second phone that went through onboarding restores everything'
 
   await test.step('the second phone sets up another business, then restores', async () => {
     await second.getByRole('textbox', { name: 'Business name' }).fill('Typed In A Hurry');
-    await clickButton(second, 'Save and start');
+    await pressButton(second, 'Save and start');
     await signIn(second, inboxUrl, email);
-    await clickButton(second, /Restore from backup/);
-    await clickButton(second, 'Restore');
-    await clickButton(second, "Use the backup's");
+    await pressButton(second, /Restore from backup/);
+    await pressButton(second, 'Restore');
+    await pressButton(second, "Use the backup's");
     await expect(second.getByText('Restored from your backup')).toBeVisible();
-    await clickButton(second, 'Back');
+    await pressButton(second, 'Back');
   });
 
   await test.step('it has the business, logo, preset and terms of the first', async () => {
@@ -67,7 +68,7 @@ test('Check 11: a second phone that went through onboarding restores everything'
       'True Line Painting',
     );
     expect(await readLogoSource(second)).toBe(logoSource);
-    await clickButton(second, 'Back');
+    await pressButton(second, 'Back');
 
     await openTab(second, 'Presets');
     await expect(second.getByText('High ceilings')).toBeVisible();
@@ -81,9 +82,9 @@ test('Check 11: a second phone that went through onboarding restores everything'
     await second.evaluate(() => window.brushbook.billing.setSubscription('active'));
     await second.reload();
     await expect(second.getByText(/Q-0042/)).toBeVisible();
-    await clickButton(second, 'New document');
-    await clickButton(second, /^Quote/);
-    await clickButton(second, 'Save draft');
+    await pressButton(second, 'New document');
+    await pressButton(second, /^Quote/);
+    await pressButton(second, 'Save draft');
     await expect(second.getByRole('heading', { name: /Q-0043/ })).toBeVisible();
   });
 });
@@ -100,7 +101,7 @@ test("onboarding's Restore from a backup leads to the restored documents", async
   await createBackup(page);
   const second = await openSecondPhone();
 
-  await clickButton(second, 'Restore from a backup');
+  await pressButton(second, 'Restore from a backup');
   await completeSignIn(second, inboxUrl, email);
 
   await expect(second.getByText(/Q-0042/)).toBeVisible();

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import {
-  clickButton,
   completeSignIn,
   createBackup,
   createEmail,
@@ -11,6 +10,7 @@ import {
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { buildBusiness, buildCustomer, buildInvoice, buildQuote } from '../support/builders';
 import { test } from './support/fixtures';
+import { pressButton } from '../e2e/support/pressButton';
 
 const BACKUP_URL = '**/api/backup';
 
@@ -28,10 +28,10 @@ test('sign-in', async ({ page, openApp, captureScreen }) => {
   await waitForText(page, 'Keep your work safe');
   await captureScreen('account-signed-out');
 
-  await clickButton(page, 'Sign in with e-mail');
+  await pressButton(page, 'Sign in with e-mail');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('painter@example.com');
   await setOnline(page, false);
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await waitForText(page, /You're offline/);
   await captureScreen('sign-in-email-offline');
 
@@ -55,17 +55,17 @@ test('backup', async ({ page, openApp, captureScreen, inboxUrl }) => {
   await captureScreen('account-backed-up');
 
   await setOnline(page, false);
-  await clickButton(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   await waitForText(page, /You're offline/);
   await captureScreen('account-offline');
   await setOnline(page, true);
 
-  await clickButton(page, 'Delete account');
+  await pressButton(page, 'Delete account');
   await captureScreen('account-delete');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
   await page.route(BACKUP_URL, route => route.fulfill({ status: 401 }));
-  await clickButton(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   await waitForText(page, 'Stay signed out');
   await captureScreen('account-expired');
 });
@@ -78,7 +78,7 @@ test('backup in progress', async ({ page, openApp, captureScreen, inboxUrl }) =>
     window.brushbook.files.appendToForm = () => new Promise(() => undefined);
   });
 
-  await clickButton(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   await waitForText(page, /Sending/);
   await captureScreen('account-progress');
 });
@@ -105,23 +105,23 @@ test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) 
   });
   await signIn(page, inboxUrl, email);
 
-  await clickButton(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   await waitForText(page, 'Combine with your backup?');
   await captureScreen('account-conflict-question');
-  await clickButton(page, 'Not now');
+  await pressButton(page, 'Not now');
   await captureScreen('account-conflict');
 
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Documents' }).click();
   await captureScreen('documents-backup-notice');
 
-  await clickButton(page, 'Open backup');
-  await clickButton(page, /Restore from backup/);
+  await pressButton(page, 'Open backup');
+  await pressButton(page, /Restore from backup/);
   await captureScreen('account-restore-question');
-  await clickButton(page, 'Restore');
+  await pressButton(page, 'Restore');
   await waitForText(page, 'Which business details and rates?');
   await captureScreen('account-settings-question');
-  await clickButton(page, "Use the backup's");
+  await pressButton(page, "Use the backup's");
   await waitForText(page, 'Restored from your backup');
   await captureScreen('account-restore-summary');
 });
@@ -129,12 +129,12 @@ test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) 
 test('restore from onboarding', async ({ page, openApp, captureScreen, inboxUrl }) => {
   await openApp();
   await page.route(BACKUP_URL, route => route.fulfill({ status: 503 }), { times: 1 });
-  await clickButton(page, 'Restore from a backup');
+  await pressButton(page, 'Restore from a backup');
   await completeSignIn(page, inboxUrl, createEmail());
   await waitForText(page, "Couldn't restore");
   await captureScreen('onboarding-restore-failed');
 
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await waitForText(page, 'No backup found');
   await captureScreen('onboarding-restore-no-backup');
 });

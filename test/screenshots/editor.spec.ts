@@ -26,7 +26,7 @@ const TWO_ROOM_QUOTE = buildQuote({
   terms: BUILT_IN_CLAUSES.slice(0, 2).map(({ id, title, body }) => ({ clauseId: id, title, body })),
 });
 
-function pressButton(page: Page, name: string | RegExp) {
+function pressFirstButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
@@ -36,8 +36,8 @@ async function openEditor(page: Page, quote: Document, customer = buildCustomer(
     customers: [customer],
     documents: [quote],
   });
-  await pressButton(page, /Q-0001/);
-  await pressButton(page, 'Edit');
+  await pressFirstButton(page, /Q-0001/);
+  await pressFirstButton(page, 'Edit');
   await page.getByTestId('editor-total').waitFor();
 }
 
@@ -45,17 +45,17 @@ test.beforeEach(({ openApp }) => openApp());
 
 test('a new quote', async ({ page, captureScreen }) => {
   await launchWithRecords(page, { business: [buildBusiness({ defaultTaxRate: 8 })] });
-  await pressButton(page, 'New Quote');
+  await pressFirstButton(page, 'New Quote');
   await page.getByText('No lines yet').waitFor();
   await captureScreen('editor-empty');
 
-  await pressButton(page, 'Preview');
+  await pressFirstButton(page, 'Preview');
   await page.getByText('Choose a customer first.').waitFor();
   await captureScreen('editor-missing-content');
 
-  await pressButton(page, 'Add line');
+  await pressFirstButton(page, 'Add line');
   await page.getByLabel('Quantity').fill('0');
-  await pressButton(page, 'Save line');
+  await pressFirstButton(page, 'Save line');
   await captureScreen('editor-line-errors');
 
   await page.evaluate(() => window.brushbook.launchApp());
@@ -67,29 +67,29 @@ test('a filled quote', async ({ page, captureScreen }) => {
   await openEditor(page, TWO_ROOM_QUOTE);
   await captureScreen('editor-filled');
 
-  await pressButton(page, /^Bedroom section/);
+  await pressFirstButton(page, /^Bedroom section/);
   await captureScreen('editor-section-menu');
-  await pressButton(page, 'Close');
+  await pressFirstButton(page, 'Close');
 
-  await pressButton(page, /^Wall paint/);
+  await pressFirstButton(page, /^Wall paint/);
   await page.getByLabel('Product', { exact: true }).fill('Duration Home');
   await page.getByLabel('Color', { exact: true }).fill('Sea Salt');
-  await pressButton(page, /^Save line/);
-  await pressButton(page, /^Wall paint/);
+  await pressFirstButton(page, /^Save line/);
+  await pressFirstButton(page, /^Wall paint/);
   await captureScreen('editor-paint-line');
-  await pressButton(page, 'Close');
+  await pressFirstButton(page, 'Close');
 
   await page.getByRole('button', { name: 'Write a clause' }).scrollIntoViewIfNeeded();
   await captureScreen('editor-terms');
 
-  await pressButton(page, new RegExp(`^${BUILT_IN_CLAUSES[0]?.title}`));
+  await pressFirstButton(page, new RegExp(`^${BUILT_IN_CLAUSES[0]?.title}`));
   await captureScreen('editor-clause');
 });
 
 test('a refused save scrolls to the first error', async ({ page, captureScreen }) => {
   await openEditor(page, { ...TWO_ROOM_QUOTE, discount: 9000 });
 
-  await pressButton(page, 'Save draft');
+  await pressFirstButton(page, 'Save draft');
 
   await expect(page.getByText(/^The discount can't be more/)).toBeInViewport();
   await captureScreen('editor-discount-error');
@@ -119,7 +119,7 @@ test('dragging a line reorders it', async ({ page, captureScreen }) => {
   await page.mouse.move(x + 22, y + 150, { steps: 30 });
   await page.mouse.up();
   await captureScreen('editor-reordered');
-  await pressButton(page, 'Save draft');
+  await pressFirstButton(page, 'Save draft');
 
   await expect(page.getByText(/^(Sand|Prime|Paint)$/)).toHaveText(['Prime', 'Paint', 'Sand']);
 });

@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { buildCustomer, buildQuote } from '../support/builders';
 import { expect, test } from './support/fixtures';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../e2e/support/pressButton';
 
 async function fillFields(page: Page, fields: Record<string, string>): Promise<void> {
   for (const [name, text] of Object.entries(fields)) {

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { Collections } from '../../src/shared/domain/collections';
 import type { Document } from '../../src/shared/domain/entities/document';
-import { renderAppWithRecords } from './editorDriver';
+import { renderAppWithRecords } from './screenDriver';
 import type { RenderedApp } from './renderApp';
 
 /** Waits until the button is enabled, then presses it. */

@@ -28,7 +28,7 @@ export interface RenderedApp {
 async function launchApp(services: FakeServices) {
   const processStorage = new FakeStorage(services.storage);
   const { unmount } = render(<App services={{ ...services, storage: processStorage }} />);
-  await screen.findAllByRole(/^(heading|tab)$/);
+  await screen.findAllByRole('heading');
   return () => {
     processStorage.writeFaults.pause();
     unmount();

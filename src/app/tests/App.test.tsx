@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/standIns/createFakeServices';
-import { pressLabel } from '../../../test/support/editorDriver';
+import { pressLabel } from '../../../test/support/screenDriver';
 import { renderApp } from '../../../test/support/renderApp';
 
 // React logs each error that a boundary catches.

@@ -17,6 +17,10 @@ function compareNewestFirst(left: DocumentListItem, right: DocumentListItem): nu
   return compareStrings(right.issueDate, left.issueDate) || compareCreation(right, left);
 }
 
+function comparePayments(left: Payment, right: Payment): number {
+  return compareStrings(left.date, right.date) || compareCreation(left, right);
+}
+
 function deriveStatus(
   summary: DocumentSummary,
   balanceDue: number,
@@ -114,10 +118,20 @@ export class DocumentIndex {
   /** A document's live payments, oldest first. A quote's earliest invoice includes the quote's. */
   listPayments(documentId: string): Payment[] {
     const quoteId = this.findCreditedQuoteId(documentId);
-    const deposits = quoteId === null ? [] : this.livePaymentsByDocument.getGroup(quoteId);
-    return [...deposits, ...this.livePaymentsByDocument.getGroup(documentId)].sort(
-      (left, right) => compareStrings(left.date, right.date) || compareCreation(left, right),
+    const deposits = quoteId === null ? [] : this.listPayments(quoteId);
+    const payments = [documentId, ...this.listDeletedInvoiceIds(documentId)].flatMap(id =>
+      this.livePaymentsByDocument.getGroup(id),
     );
+    return [...deposits, ...payments].sort(comparePayments);
+  }
+
+  /** Money paid on a deleted invoice counts towards its quote, so that it is not billed again. */
+  private listDeletedInvoiceIds(quoteId: string): string[] {
+    const currency = this.summaries.get(quoteId)?.currency;
+    return this.bySourceQuote
+      .getGroup(quoteId)
+      .filter(invoice => invoice.deleted && invoice.currency === currency)
+      .map(invoice => invoice.id);
   }
 
   private findCreditedQuoteId(documentId: string): string | null {

@@ -13,9 +13,18 @@ const getNumberFormatter = memoize(
 
 const hasDecimalComma = memoize((locale: string) => formatNumber(1.5, locale).includes(','));
 
+/** Replaces the digits and separators of Arabic, Persian and full-width keypads, and wide spaces. */
+function convertToAscii(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/[\uff01-\uff5e]/g, character => character.normalize('NFKC'))
+    .replace(/\u066b/g, '.')
+    .replace(/\s/g, ' ');
+}
+
 /** Reads a number as people type or paste it. `locale` decides only "1,250" and "1.250". */
 export function parseDecimal(text: string, locale: string): number | null {
-  const signedText = text.normalize('NFKC').trim();
+  const signedText = convertToAscii(text).trim();
   const unsignedText = signedText.replace(/^[-−]/, '');
   const digits = unsignedText.replace(AFFIXES, '');
   const match = hasDecimalComma(locale)

@@ -9,7 +9,7 @@ export function getLogoFile(logoFileName: string): AppFile {
   return { directory: 'documents', name: logoFileName };
 }
 
-export function getLogoMimeType(logoFileName: string): ImageMimeType {
+function getLogoMimeType(logoFileName: string): ImageMimeType {
   return logoFileName.endsWith('.png') ? 'image/png' : 'image/jpeg';
 }
 

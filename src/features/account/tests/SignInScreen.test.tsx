@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FakeBackend } from '../../../../dev/fakeBackend/FakeBackend';
 import { createFakeServices } from '../../../../dev/standIns/createFakeServices';
-import { pressLabel, typeInto } from '../../../../test/support/editorDriver';
+import { pressLabel, typeInto } from '../../../../test/support/screenDriver';
 import { renderApp } from '../../../../test/support/renderApp';
 import { openAccount, submitEmail } from '../../backup/tests/accountDriver';
 

@@ -95,7 +95,7 @@ test("deleting the account removes the backup and keeps the phone's documents", 
 
   expect(phone.backend.findBackup(EMAIL)).toBeUndefined();
   expect(await phone.store.getState(SESSION_STATE)).toBeNull();
-  expect(phone.store.listDocumentIds()).toEqual(['quote-1']);
+  expect(await phone.store.listDocumentIds()).toEqual(['quote-1']);
 });
 
 test('a failed account deletion stays signed in', async () => {

@@ -18,7 +18,7 @@ export function mergeBatch<Name extends BatchedCollectionName>(
     const localRecords = await store.findRecords(collection, ids);
     const localById = new Map(localRecords.map(record => [record.id, record]));
     // An unreadable built-in is read as its default, and stays listed until it is written.
-    const unreadableIds = new Set(store.listUnreadableRecords().map(({ id }) => id));
+    const unreadableIds = new Set((await store.listUnreadableRecords()).map(({ id }) => id));
     const pending = await getPendingRestore(store);
     const added = { ...pending.summary.added };
     const updated = { ...pending.summary.updated };

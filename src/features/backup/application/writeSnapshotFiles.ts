@@ -31,7 +31,7 @@ export interface SnapshotManifest {
 /** Reads, between two transactions, everything but the document bodies. */
 function readCheckpoint(store: RecordStore) {
   return store.runTransaction(async () => ({
-    documentIds: store.listDocumentIds(),
+    documentIds: await store.listDocumentIds(),
     indexItems: (await store.getDocumentIndex()).listItems(),
     business: await store.getBusiness(),
     collections: await Promise.all(
@@ -102,7 +102,9 @@ export async function writeSnapshotFiles(
   await writer.close();
 
   const missingKeys = new Set([
-    ...store.listUnreadableRecords().map(({ collection, id }) => createRecordKey(collection, id)),
+    ...(await store.listUnreadableRecords()).map(({ collection, id }) =>
+      createRecordKey(collection, id),
+    ),
     ...[...requestedIds, ...indexItems.map(item => item.id)]
       .filter(id => !writtenIds.has(id))
       .map(id => createRecordKey('documents', id)),

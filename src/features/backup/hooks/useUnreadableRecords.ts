@@ -13,8 +13,10 @@ export function useUnreadableRecords(): { unreadableCount: number; dismissNotice
   const { data: dismissedKeys } = useLocalState(DISMISSED_UNREADABLE_STATE);
   const { data: keys = [] } = useQuery({
     queryKey: queryKeys.unreadableRecords(),
-    queryFn: () =>
-      store.listUnreadableRecords().map(({ collection, id }) => createRecordKey(collection, id)),
+    queryFn: async () =>
+      (await store.listUnreadableRecords()).map(({ collection, id }) =>
+        createRecordKey(collection, id),
+      ),
   });
   return {
     unreadableCount: dismissedKeys ? keys.filter(key => !dismissedKeys.includes(key)).length : 0,

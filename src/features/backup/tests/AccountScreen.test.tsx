@@ -2,7 +2,7 @@ import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/rea
 import { FakeBackend } from '../../../../dev/fakeBackend/FakeBackend';
 import { createFakeServices } from '../../../../dev/standIns/createFakeServices';
 import { buildBusiness, buildInvoice, buildQuote } from '../../../../test/support/builders';
-import { pressLabel, pressText } from '../../../../test/support/editorDriver';
+import { pressLabel, pressText } from '../../../../test/support/screenDriver';
 import { renderApp } from '../../../../test/support/renderApp';
 import { createBackup } from '../application/createBackup';
 import { completeSignIn, openAccount, renderSignedInApp } from './accountDriver';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CANNED_CODE, type FakeBackend } from '../../../../dev/fakeBackend/FakeBackend';
 import { createFakeServices } from '../../../../dev/standIns/createFakeServices';
-import { pressLabel, pressText, typeInto } from '../../../../test/support/editorDriver';
+import { pressLabel, pressText, typeInto } from '../../../../test/support/screenDriver';
 import { renderApp } from '../../../../test/support/renderApp';
 import { writeRecords } from '../../../../test/support/store';
 import type { Collections } from '../../../shared/domain/collections';

@@ -71,8 +71,8 @@ export function readBackup(backend: FakeBackend, email = EMAIL) {
   return decodeSnapshot(backend.findBackup(email)!.snapshot);
 }
 
-export function listDocuments({ store }: Phone) {
-  return store.findRecords('documents', store.listDocumentIds().sort());
+export async function listDocuments({ store }: Phone) {
+  return store.findRecords('documents', (await store.listDocumentIds()).sort());
 }
 
 export function listIds(records: readonly { id: string }[]) {

@@ -166,7 +166,7 @@ test('a restore drops no id', async () => {
     fc.asyncProperty(quotes, quotes, async (local, remote) => {
       const phone = await restoreOnto(local, remote);
 
-      expect(new Set(phone.store.listDocumentIds())).toEqual(
+      expect(new Set(await phone.store.listDocumentIds())).toEqual(
         new Set(listIds([...local, ...remote])),
       );
     }),

@@ -38,7 +38,7 @@ test('a document found unreadable while the snapshot is read is restored first',
 
   expect((await readBackup(phone.backend)).documents).toEqual([buildQuote()]);
   expect(await listDocuments(phone)).toEqual([buildQuote()]);
-  expect(phone.store.listUnreadableRecords()).toEqual([]);
+  expect(await phone.store.listUnreadableRecords()).toEqual([]);
 });
 
 test('a customer found unreadable at launch is restored first', async () => {
@@ -104,7 +104,7 @@ test("an unreadable record does not merge another phone's backup without asking"
   await phone.storage.setMany({ 'documents/quote-1': '{' });
 
   expect(await createBackup(phone)).toBe('conflict');
-  expect(phone.store.listDocumentIds()).toEqual([]);
+  expect(await phone.store.listDocumentIds()).toEqual([]);
 });
 
 test('a record that is unreadable again after its restore stops the backup', async () => {

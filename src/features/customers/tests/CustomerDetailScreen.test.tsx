@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildInvoice, buildPayment } from '../../../../test/support/builders';
-import { pressLabel, pressText, renderAppWithRecords } from '../../../../test/support/editorDriver';
+import { pressLabel, pressText, renderAppWithRecords } from '../../../../test/support/screenDriver';
 
 async function openCustomer() {
   await renderAppWithRecords({

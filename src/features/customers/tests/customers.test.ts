@@ -27,6 +27,8 @@ test.each([
   ['(555) 010-0142', 'tel:5550100142'],
   ['+44 (0)20 7946 0018', 'tel:+442079460018'],
   ['cell 555-0142 ext. 12', 'tel:5550142'],
+  ['555-123-4567 / 555-987-6543', 'tel:5551234567'],
+  ['030/1234567', 'tel:0301234567'],
   ['ask Dana', null],
 ])('the phone number %j is dialed as %s', (phone, expected) => {
   expect(createPhoneUrl('tel', phone)).toBe(expected);

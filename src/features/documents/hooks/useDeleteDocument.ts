@@ -6,10 +6,11 @@ import { deleteDocument } from '../application/deleteDocument';
 
 function describeDeletion(item: DocumentListItem, locale: string): string {
   const amountPaid = formatMoney(item.amountPaid, item.currency, locale);
+  const hasQuote = item.sourceQuoteId !== null;
   return [
-    item.amountPaid > 0 &&
-      `${amountPaid} was paid on it. That still counts as collected unless you remove the payments first.`,
-    item.sourceQuoteId !== null && 'Its quote goes back to accepted.',
+    item.amountPaid > 0 && `${amountPaid} was paid on it, and still counts as collected.`,
+    hasQuote &&
+      `Its quote goes back to accepted${item.amountPaid > 0 ? ' and keeps that money' : ''}.`,
     'You can bring it back from Recently deleted in Settings.',
   ]
     .filter(Boolean)

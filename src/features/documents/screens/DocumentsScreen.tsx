@@ -6,7 +6,6 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import type { DocumentKind } from '../../../shared/domain/entities/document';
-import { useBusiness } from '../../../shared/infrastructure/query/storeQueries';
 import {
   Button,
   EmptyState,
@@ -26,7 +25,6 @@ export function DocumentsScreen(): ReactElement {
   const { showMenu } = useMenu();
   const requestAllowance = useDocumentAllowance();
   const { listQuery, isComplete } = useDocumentsWithFirstRows();
-  const businessQuery = useBusiness();
   const hasDocuments = listQuery.data?.some(item => !item.deleted) ?? false;
 
   async function createDocument(kind: DocumentKind): Promise<void> {
@@ -108,15 +106,7 @@ export function DocumentsScreen(): ReactElement {
       <QueryView query={listQuery} errorMessage="Your documents couldn't be read just now.">
         {items =>
           hasDocuments ? (
-            <QueryView query={businessQuery}>
-              {business => (
-                <FilterableDocumentList
-                  items={items}
-                  isLoading={!isComplete}
-                  businessCurrency={business.currency}
-                />
-              )}
-            </QueryView>
+            <FilterableDocumentList items={items} isLoading={!isComplete} />
           ) : (
             renderEmptyState()
           )

@@ -5,7 +5,7 @@ import {
   pressLabel,
   pressText,
   typeInto,
-} from '../../../../test/support/editorDriver';
+} from '../../../../test/support/screenDriver';
 import { openDocument } from '../../../../test/support/openDocument';
 
 const sentInvoice = buildInvoice({ status: 'sent' });

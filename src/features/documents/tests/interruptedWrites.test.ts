@@ -38,7 +38,7 @@ function listJobSteps(id: string): ((dependencies: TestDependencies) => Promise<
 }
 
 async function expectSummariesToMatchDocuments({ store }: TestDependencies) {
-  const documents = await store.findRecords('documents', store.listDocumentIds());
+  const documents = await store.findRecords('documents', await store.listDocumentIds());
   const items = (await store.getDocumentIndex()).listItems();
   const expectedItems = documents
     .map(summarizeDocument)

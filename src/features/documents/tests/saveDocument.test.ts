@@ -63,7 +63,7 @@ test('a draft needs no customer or line', async () => {
     content: buildContent({ customerId: null, lineItems: [] }),
   });
 
-  expect(dependencies.store.listDocumentIds()).toEqual(['new']);
+  expect(await dependencies.store.listDocumentIds()).toEqual(['new']);
 });
 
 test.each<[Partial<DocumentContent>, string]>([

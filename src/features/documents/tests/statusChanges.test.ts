@@ -120,7 +120,7 @@ describe('convert', () => {
       convertQuote(dependencies, 'quote-1'),
     ]);
 
-    expect(dependencies.store.listDocumentIds()).toHaveLength(2);
+    expect(await dependencies.store.listDocumentIds()).toHaveLength(2);
   });
 
   test('with a received deposit of 1,080 leaves 2,160 due', async () => {
@@ -150,6 +150,17 @@ describe('convert', () => {
 
     expect(invoice).toMatchObject({ number: 'INV-0002', balanceDue: 2160 });
   });
+});
+
+test("a deleted invoice's payment is credited once to the quote's next invoice", async () => {
+  const dependencies = await createTestDependencies({ documents: [acceptedQuote] });
+  const firstInvoiceId = await convertQuote(dependencies, 'quote-1');
+  await recordPayment(dependencies, firstInvoiceId, { ...CHECK, amount: 1080 });
+  await deleteDocument(dependencies, firstInvoiceId);
+
+  const invoice = await getItem(dependencies, await convertQuote(dependencies, 'quote-1'));
+
+  expect(invoice.balanceDue).toBe(2160);
 });
 
 test('a deleted invoice cannot come back while its quote has another', async () => {

@@ -7,9 +7,17 @@ import type { SizeBasis } from '../../../shared/domain/entities/measurement';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { Button, Columns, FormDecimalField, FormStepperField, Text } from '../../../shared/ui';
 import { calculateSize } from '../domain/calculateQuantity';
-import { DIMENSION_LABELS, getCountLabel, getSizeWording } from '../domain/labels';
+import {
+  DIMENSION_LABELS,
+  getCountLabel,
+  getSizeWording,
+} from '../../../shared/domain/measurement/labels';
 import { COUNT_LIMITS } from '../domain/measurementForm';
-import { listRequiredInputs, type Count, type Dimension } from '../domain/requiredInputs';
+import {
+  listRequiredInputs,
+  type Count,
+  type Dimension,
+} from '../../../shared/domain/measurement/requiredInputs';
 import type { MeasurementControl, MeasurementForm } from '../hooks/useMeasurementForm';
 
 interface DimensionFieldProps {

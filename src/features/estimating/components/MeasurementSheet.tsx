@@ -4,7 +4,7 @@ import type { MeasurementInput, Surface } from '../../../shared/domain/entities/
 import { formatMoney } from '../../../shared/domain/money';
 import { calculateLineSum } from '../../../shared/domain/totals';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
-import { Button, Notice, Sheet } from '../../../shared/ui';
+import { Button, Notice, Sheet, useIsKeyboardVisible } from '../../../shared/ui';
 import type { SectionWithLines } from '../domain/measureSection';
 import { useMeasurementForm } from '../hooks/useMeasurementForm';
 import { MeasurementFields } from './MeasurementFields';
@@ -36,6 +36,7 @@ export function MeasurementSheet({
   ...sheetProps
 }: MeasurementSheetProps): ReactElement {
   const { locale } = useDependencies();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const measurementForm = useMeasurementForm(value);
   const { form, surfaces, preview } = measurementForm;
   const lines = preview && !preview.problem ? preview.lineItems : null;
@@ -56,7 +57,7 @@ export function MeasurementSheet({
             isDisabled={Boolean(preview?.problem)}
             onPress={form.handleSubmit(input => onSubmit(input))}
           />
-          {onSkip && (
+          {onSkip && !isKeyboardVisible && (
             <Button
               label="Add without measuring"
               variant="ghost"

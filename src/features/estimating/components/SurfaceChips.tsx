@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Surface } from '../../../shared/domain/entities/measurement';
 import { Icon, Text } from '../../../shared/ui';
-import { getSurfaceLabel } from '../domain/labels';
-import { listSurfaces } from '../domain/requiredInputs';
+import { getSurfaceLabel } from '../../../shared/domain/measurement/labels';
+import { listSurfaces } from '../../../shared/domain/measurement/requiredInputs';
 import type { MeasurementForm } from '../hooks/useMeasurementForm';
 
 interface SurfaceChipProps {

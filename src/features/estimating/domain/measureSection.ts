@@ -1,12 +1,12 @@
 import { createId } from '../../../shared/domain/createId';
 import type { Section } from '../../../shared/domain/entities/document';
 import type { LineItem } from '../../../shared/domain/entities/lineItem';
-import type {
-  MeasuredItem,
-  MeasurementInput,
-  SectionMeasurement,
-  Surface,
-  WorkItem,
+import {
+  isItemIncluded,
+  type MeasuredItem,
+  type MeasurementInput,
+  type SectionMeasurement,
+  type WorkItem,
 } from '../../../shared/domain/entities/measurement';
 import { calculateQuantity } from './calculateQuantity';
 
@@ -20,10 +20,6 @@ export function getMeasurement({ id, measurement }: Section): SectionMeasurement
     throw new Error(`getMeasurement: expected section "${id}" to have a measurement, found null`);
   }
   return measurement;
-}
-
-export function isItemIncluded(item: WorkItem, surfaces: readonly Surface[]): boolean {
-  return item.surface === null || surfaces.includes(item.surface);
 }
 
 /** Ignores the item's surface. An item without a rule has its own quantity. */

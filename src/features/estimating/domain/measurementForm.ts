@@ -8,7 +8,11 @@ import {
 import type { PresetCategory } from '../../../shared/domain/entities/presetCategory';
 import { createDecimalField, type DecimalFieldSchema } from '../../../shared/domain/formFields';
 import { MAX_QUANTITY } from '../../../shared/domain/limits';
-import { INCHES_PER_FOOT, parseLength, splitLength } from './lengths';
+import {
+  INCHES_PER_FOOT,
+  parseLength,
+  splitLength,
+} from '../../../shared/domain/measurement/lengths';
 import {
   COUNTS,
   DIMENSIONS,
@@ -17,7 +21,7 @@ import {
   type Count,
   type Dimension,
   type MeasuredWork,
-} from './requiredInputs';
+} from '../../../shared/domain/measurement/requiredInputs';
 
 export const COUNT_LIMITS: Record<Count, { min: number; max: number }> = {
   doorCount: { min: 0, max: 500 },

@@ -3,8 +3,11 @@ import type { MeasurementInput } from '../../../shared/domain/entities/measureme
 import { MAX_QUANTITY } from '../../../shared/domain/limits';
 import { sumAmounts } from '../../../shared/domain/money';
 import { calculateSize } from './calculateQuantity';
-import { getSizeWording, type LabelContext } from './labels';
-import { listRequiredInputs, type MeasuredWork } from './requiredInputs';
+import { getSizeWording, type LabelContext } from '../../../shared/domain/measurement/labels';
+import {
+  listRequiredInputs,
+  type MeasuredWork,
+} from '../../../shared/domain/measurement/requiredInputs';
 
 export interface Figure {
   value: number;

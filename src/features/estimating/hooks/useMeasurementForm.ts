@@ -4,7 +4,7 @@ import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-
 import type { LineItem } from '../../../shared/domain/entities/lineItem';
 import type { MeasurementInput, Surface } from '../../../shared/domain/entities/measurement';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
-import type { LabelContext } from '../domain/labels';
+import type { LabelContext } from '../../../shared/domain/measurement/labels';
 import {
   createMeasurementSchema,
   toMeasurementFormValues,
@@ -16,7 +16,7 @@ import {
   measureSection,
   type SectionWithLines,
 } from '../domain/measureSection';
-import type { MeasuredWork } from '../domain/requiredInputs';
+import type { MeasuredWork } from '../../../shared/domain/measurement/requiredInputs';
 import { findMeasurementProblem } from '../domain/summarizeMeasurement';
 
 export type MeasurementControl = Control<MeasurementFormValues, unknown, MeasurementInput>;

@@ -7,7 +7,7 @@ import {
   renderEditor,
   typeInto,
   waitForTotal,
-} from '../../../../test/support/editorDriver';
+} from '../../../../test/support/screenDriver';
 
 async function openRoomSheet() {
   await renderEditor(buildQuote({ lineItems: [] }));

@@ -1,4 +1,4 @@
-import { formatLengths, parseLength } from '../domain/lengths';
+import { formatLengths, parseLength } from '../../../shared/domain/measurement/lengths';
 
 test.each([
   '12.5',

@@ -5,7 +5,7 @@ import {
   toMeasurementFormValues,
   type MeasurementFormValues,
 } from '../domain/measurementForm';
-import { listRequiredInputs } from '../domain/requiredInputs';
+import { listRequiredInputs } from '../../../shared/domain/measurement/requiredInputs';
 import { findMeasurementProblem } from '../domain/summarizeMeasurement';
 import { BEDROOM } from './fixtures';
 

@@ -1,8 +1,8 @@
 import { DEFAULT_RATES } from '../../../shared/domain/entities/rates';
 import { getBuiltInPreset } from '../../presets/domain/builtInPresets';
 import { createMeasuredSection, createUnmeasuredSection } from '../domain/createSection';
-import { formatSectionSize } from '../domain/formatSize';
-import { formatRule } from '../domain/labels';
+import { formatSectionSize } from '../../../shared/domain/measurement/formatSize';
+import { formatRule } from '../../../shared/domain/measurement/labels';
 import { createUniqueName, suggestSectionNames } from '../domain/sectionNames';
 
 const ROOM = getBuiltInPreset('preset-interiorRoom');

@@ -51,7 +51,7 @@ export function listTotalRows(
     addRow('Balance after deposit', totals.balanceAfterDeposit, isInvoice ? undefined : 'balance');
   }
   if (isInvoice || amountPaid > 0) {
-    addRow('Balance due', balanceDue, 'balance');
+    addRow(isInvoice ? 'Balance due' : 'Balance after deposit', balanceDue, 'balance');
   }
   return rows;
 }

@@ -6,6 +6,7 @@ import {
   formatQuantity,
   groupLinesBySection,
 } from '../../../shared/domain/lineItems';
+import { formatSectionSize } from '../../../shared/domain/measurement/formatSize';
 import { formatMoney } from '../../../shared/domain/money';
 import { calculateLineSum, calculateLineTotal } from '../../../shared/domain/totals';
 
@@ -18,7 +19,7 @@ export interface PrintedLine {
 
 export interface PrintedGroup {
   /** `null` in a document that has no sections. */
-  heading: { name: string; figures: string[] } | null;
+  heading: { name: string; size: string; figures: string[] } | null;
   lines: PrintedLine[];
 }
 
@@ -60,6 +61,7 @@ export function createPrintedWork(content: DocumentContent, locale: string): Pri
       heading: hasSections
         ? {
             name: section?.name ?? 'Other work',
+            size: section && isItemized ? formatSectionSize(section, locale) : '',
             figures: hasSectionAmounts ? [formatAmount(calculateLineSum(lineItems, currency))] : [],
           }
         : null,

@@ -1,5 +1,8 @@
 import { buildLineItem, buildQuote } from '../../../../test/support/builders';
 import { buildRoomQuote } from '../../../../test/support/pdfSamples';
+import { DEFAULT_RATES } from '../../../shared/domain/entities/rates';
+import { createMeasuredSection } from '../../estimating/domain/createSection';
+import { getBuiltInPreset } from '../../presets/domain/builtInPresets';
 import { renderHtml, renderText } from './renderHelpers';
 
 const ROOMS = ['Bedroom', 'Hall'];
@@ -71,3 +74,22 @@ describe('the mark on non-taxable lines', () => {
     expect(await renderText(quote)).not.toContain('Not taxed');
   });
 });
+
+test.each([
+  ['itemized', 'Kitchen 22 doors, 9 drawers $'],
+  ['sectionTotals', 'Kitchen $'],
+] as const)(
+  'a measured section in the %s display is headed "%s"',
+  async (priceDisplay, expected) => {
+    const { section, lineItems } = createMeasuredSection({
+      preset: getBuiltInPreset('preset-cabinets'),
+      rates: DEFAULT_RATES,
+      name: 'Kitchen',
+      measurements: { doorCount: 22, workUnitCount: 9 },
+    });
+
+    expect(
+      await renderText(buildQuote({ sections: [section], lineItems, priceDisplay })),
+    ).toContain(expected);
+  },
+);

@@ -5,6 +5,7 @@ import type { Preset } from '../../../shared/domain/entities/preset';
 import { formatMoney } from '../../../shared/domain/money';
 import { formatCount } from '../../../shared/domain/text';
 import { calculateLineSum } from '../../../shared/domain/totals';
+import { formatSize } from '../../../shared/domain/measurement/formatSize';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import {
   Button,
@@ -17,12 +18,7 @@ import {
   Section,
   useScrollRef,
 } from '../../../shared/ui';
-import {
-  createEmptySection,
-  createMeasuredSection,
-  formatSize,
-  MeasurementSheet,
-} from '../../estimating';
+import { createEmptySection, createMeasuredSection, MeasurementSheet } from '../../estimating';
 import { ClausePickerSheet } from '../../terms';
 import { CATEGORY_OPTIONS } from '../domain/categories';
 import { listPresetClauses } from '../domain/presetClauses';

@@ -5,6 +5,8 @@ import { getUnitPrice, type Preset, type PresetItem } from '../../../shared/doma
 import { formatQuantity } from '../../../shared/domain/lineItems';
 import { formatMoney } from '../../../shared/domain/money';
 import { calculateLineTotal } from '../../../shared/domain/totals';
+import { formatRule } from '../../../shared/domain/measurement/labels';
+import { isItemIncluded } from '../../../shared/domain/entities/measurement';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import {
   Button,
@@ -15,7 +17,7 @@ import {
   Text,
   type ScrollRef,
 } from '../../../shared/ui';
-import { calculateItemQuantity, formatRule, isItemIncluded } from '../../estimating';
+import { calculateItemQuantity } from '../../estimating';
 import { createPresetItem } from '../domain/createPreset';
 import type { PresetLibrary } from '../hooks/usePresetLibrary';
 import { PresetItemSheet } from './PresetItemSheet';

@@ -10,6 +10,7 @@ import {
 } from '../../../shared/domain/entities/preset';
 import { formatQuantity, LINE_KIND_LABELS } from '../../../shared/domain/lineItems';
 import { formatMoney, getCurrencySymbol } from '../../../shared/domain/money';
+import { getSurfaceLabel } from '../../../shared/domain/measurement/labels';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import {
   Button,
@@ -22,7 +23,7 @@ import {
   SegmentedControl,
   Sheet,
 } from '../../../shared/ui';
-import { calculateItemQuantity, getSurfaceLabel } from '../../estimating';
+import { calculateItemQuantity } from '../../estimating';
 import { listRateSources } from '../domain/presetItemForm';
 import { usePresetItemForm } from '../hooks/usePresetItemForm';
 import type { PresetLibrary } from '../hooks/usePresetLibrary';

@@ -4,9 +4,9 @@ import { UNITS } from '../../../shared/domain/entities/lineItem';
 import { QUANTITY_BASES, type QuantityBasis } from '../../../shared/domain/entities/measurement';
 import type { Preset } from '../../../shared/domain/entities/preset';
 import { UNIT_LABELS } from '../../../shared/domain/lineItems';
+import { formatRateUnit, getBasisLabel } from '../../../shared/domain/measurement/labels';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { Columns, FormDecimalField, FormSwitchField, SelectField } from '../../../shared/ui';
-import { formatRateUnit, getBasisLabel } from '../../estimating';
 import { canUseCoverage } from '../domain/presetItemForm';
 import type { PresetItemForm } from '../hooks/usePresetItemForm';
 

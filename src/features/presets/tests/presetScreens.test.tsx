@@ -9,7 +9,7 @@ import {
   saveDraft,
   typeInto,
   waitForEditor,
-} from '../../../../test/support/editorDriver';
+} from '../../../../test/support/screenDriver';
 import { BUILT_IN_CLAUSES } from '../../terms/domain/builtInClauses';
 import { getBuiltInPreset } from '../domain/builtInPresets';
 

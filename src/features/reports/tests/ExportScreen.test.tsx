@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildInvoice, buildPayment } from '../../../../test/support/builders';
-import { renderAppWithRecords } from '../../../../test/support/editorDriver';
+import { renderAppWithRecords } from '../../../../test/support/screenDriver';
 import { pressButton } from '../../../../test/support/openDocument';
 
 /** Opens on March 2027, with an invoice and a payment in January. */
@@ -9,7 +9,7 @@ async function openExport() {
     documents: [buildInvoice({ status: 'sent', taxRate: 8 })],
     payments: [buildPayment()],
   });
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Settings' }));
   await pressButton(/Export/);
   await screen.findByText('Nothing in this month');
   return app;

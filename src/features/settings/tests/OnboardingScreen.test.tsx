@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressLabel, pressText, typeInto } from '../../../../test/support/editorDriver';
+import { pressLabel, pressText, typeInto } from '../../../../test/support/screenDriver';
 import { renderApp } from '../../../../test/support/renderApp';
 
 test('saving stores the business and leads to Documents', async () => {

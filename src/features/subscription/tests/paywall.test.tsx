@@ -7,7 +7,7 @@ import {
   renderAppWithRecords,
   saveDraft,
   typeInto,
-} from '../../../../test/support/editorDriver';
+} from '../../../../test/support/screenDriver';
 import { FIVE_QUOTES } from '../../../../test/support/freeLimit';
 
 const deletedQuote = buildQuote({ id: 'deleted', number: 'Q-0099', deleted: true });

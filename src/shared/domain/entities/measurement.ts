@@ -102,3 +102,7 @@ export type SectionMeasurement = z.infer<typeof sectionMeasurementSchema>;
 export function isCountBasis(basis: QuantityBasis): basis is CountBasis {
   return COUNT_BASES.some(countBasis => countBasis === basis);
 }
+
+export function isItemIncluded(item: WorkItem, surfaces: readonly Surface[]): boolean {
+  return item.surface === null || surfaces.includes(item.surface);
+}

@@ -19,12 +19,13 @@ describe.each(['en-US', 'de-DE', 'fr-FR'])('in %s', locale => {
     ['8 %', 8],
     ['  7  ', 7],
     ['１２', 12],
+    ['٤٢٫٥', 42.5],
     ['-5', -5],
   ])('%j reads as %d', (text, expected) => {
     expect(parseDecimal(text, locale)).toBe(expected);
   });
 
-  test.each(['12abc', '1.2.3', '', '.', '$', '1e5', '1 2', '1,2,3', '--5', '1/2'])(
+  test.each(['12abc', '1.2.3', '', '.', '$', '1e5', '1 2', '1,2,3', '--5', '1/2', '10²'])(
     '%j is not a number',
     text => {
       expect(parseDecimal(text, locale)).toBeNull();

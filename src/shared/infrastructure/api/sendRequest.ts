@@ -1,17 +1,33 @@
 import createClient, { type Client } from 'openapi-fetch';
 import { assertOnline } from '../../domain/assertOnline';
 import { UserFacingError } from '../../domain/errors';
+import type { AppLifecycle } from '../../domain/services';
 import type { Services } from '../services';
 import { ApiError, type ApiErrorBody } from './ApiError';
 import type { paths } from './schema.generated';
 
 const TIMEOUT_MS = 20_000;
 
-export type ApiServices = Pick<Services, 'apiBaseUrl' | 'fetch' | 'network'>;
+export type ApiServices = Pick<Services, 'apiBaseUrl' | 'fetch' | 'network' | 'lifecycle'>;
 
 export type ApiCall<Data> = (
   client: Client<paths>,
 ) => Promise<{ data?: Data; error?: ApiErrorBody; response: Response }>;
+
+/** Android delivers no response in the background, so the timeout restarts in the foreground. */
+function startForegroundTimeout(lifecycle: AppLifecycle, onTimeout: () => void): () => void {
+  let timer = setTimeout(onTimeout, TIMEOUT_MS);
+  const unsubscribe = lifecycle.subscribe(isForeground => {
+    clearTimeout(timer);
+    if (isForeground) {
+      timer = setTimeout(onTimeout, TIMEOUT_MS);
+    }
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
@@ -36,12 +52,12 @@ export async function sendRequest<Data>(
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
     signal: controller.signal,
   });
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+  const cancelTimeout = startForegroundTimeout(services.lifecycle, () => controller.abort());
   const { data, error, response } = await Promise.race([
     rejectOnAbort(controller.signal),
     call(client),
   ])
-    .finally(() => clearTimeout(timer))
+    .finally(cancelTimeout)
     .catch(async (cause: unknown) => {
       await assertOnline(services.network);
       throw new UserFacingError(

@@ -6,6 +6,7 @@ import { UserFacingError } from '../../domain/errors';
 import { FORMAT_VERSION, migrateValue, NewerFormatError } from '../../domain/formatVersion';
 import { MAX_RECORD_BYTES } from '../../domain/limits';
 import type { KeyValueStorage } from '../../domain/services';
+import { KeyIndex, splitKey } from './KeyIndex';
 
 /** Below SQLite's 999 variables, and small enough that parsing a chunk does not block input. */
 const READ_CHUNK_SIZE = 250;
@@ -15,12 +16,6 @@ export interface StorageEntry {
   kind: string;
   id: string;
   value: unknown;
-}
-
-/** Ids may contain slashes; kinds may not. */
-function splitKey(key: string): [kind: string, id: string] {
-  const separatorIndex = key.indexOf('/');
-  return [key.slice(0, separatorIndex), key.slice(separatorIndex + 1)];
 }
 
 function encodeEntry({ kind, id, value }: StorageEntry): [key: string, json: string] {
@@ -58,26 +53,26 @@ function decodeValue<Value>(
  */
 export class JsonStorage {
   private readonly enqueue = pLimit(1);
-  private readonly idsByKind = new Map<string, Set<string>>();
+  /** Read on first use, so that a launch which needs a few values does not list every key. */
+  private keyIndex: KeyIndex | null = null;
   private readonly storage: KeyValueStorage;
   private readonly onUnreadable: () => void;
 
-  constructor(storage: KeyValueStorage, keys: string[], onUnreadable: () => void) {
+  constructor(storage: KeyValueStorage, onUnreadable: () => void) {
     this.storage = storage;
     this.onUnreadable = onUnreadable;
-    keys.forEach(key => this.addKey(key));
   }
 
-  listIds(kind: string): string[] {
-    return [...this.getIds(kind)];
+  async listIds(kind: string): Promise<string[]> {
+    return [...(await this.getKeyIndex()).getIds(kind)];
   }
 
-  /** The ids of `kind` that were unreadable and have not been written since. */
-  listUnreadableIds(kind: string): string[] {
-    return this.listIds(UNREADABLE_KIND)
+  /** The values that were unreadable and have not been written since. */
+  async listUnreadableEntries(): Promise<{ kind: string; id: string }[]> {
+    const keyIndex = await this.getKeyIndex();
+    return [...keyIndex.getIds(UNREADABLE_KIND)]
       .map(splitKey)
-      .filter(([originalKind, id]) => originalKind === kind && !this.getIds(kind).has(id))
-      .map(([, id]) => id);
+      .filter(({ kind, id }) => !keyIndex.getIds(kind).has(id));
   }
 
   /** Leaves out ids that are missing or unreadable. */
@@ -87,8 +82,7 @@ export class JsonStorage {
     schema: z.ZodType<Value>,
   ): Promise<Value[]> {
     const values: Value[] = [];
-    const storedIds = this.getIds(kind);
-    const keys = ids.filter(id => storedIds.has(id)).map(id => `${kind}/${id}`);
+    const keys = ids.map(id => `${kind}/${id}`);
     for (const chunk of splitIntoChunks(keys, READ_CHUNK_SIZE)) {
       values.push(...(await this.enqueue(() => this.readChunk(kind, chunk, schema))));
     }
@@ -98,8 +92,19 @@ export class JsonStorage {
   /** Writes all entries or none. */
   async writeEntries(entries: StorageEntry[]): Promise<void> {
     const jsonByKey = Object.fromEntries(entries.map(encodeEntry));
-    await this.enqueue(() => this.storage.setMany(jsonByKey));
-    Object.keys(jsonByKey).forEach(key => this.addKey(key));
+    await this.enqueue(() => this.writeRows(jsonByKey));
+  }
+
+  private getKeyIndex(): Promise<KeyIndex> {
+    return this.enqueue(async () => {
+      this.keyIndex ??= new KeyIndex(await this.storage.getAllKeys());
+      return this.keyIndex;
+    });
+  }
+
+  private async writeRows(jsonByKey: Record<string, string>): Promise<void> {
+    await this.storage.setMany(jsonByKey);
+    Object.keys(jsonByKey).forEach(key => this.keyIndex?.addKey(key));
   }
 
   private async readChunk<Value>(
@@ -125,23 +130,9 @@ export class JsonStorage {
   }
 
   private async moveUnreadable(key: string, json: string): Promise<void> {
-    const targetKey = `${UNREADABLE_KIND}/${key}`;
-    await this.storage.setMany({ [targetKey]: json });
+    await this.writeRows({ [`${UNREADABLE_KIND}/${key}`]: json });
     await this.storage.removeMany([key]);
-    const [kind, id] = splitKey(key);
-    this.getIds(kind).delete(id);
-    this.addKey(targetKey);
+    this.keyIndex?.removeKey(key);
     this.onUnreadable();
-  }
-
-  private addKey(key: string): void {
-    const [kind, id] = splitKey(key);
-    this.getIds(kind).add(id);
-  }
-
-  private getIds(kind: string): Set<string> {
-    const ids = this.idsByKind.get(kind) ?? new Set();
-    this.idsByKind.set(kind, ids);
-    return ids;
   }
 }

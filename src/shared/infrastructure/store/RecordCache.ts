@@ -33,7 +33,7 @@ export class RecordCache {
     name: Name,
   ): Promise<Map<string, Records[Name]>> {
     return this.loadOnce(name, async () => {
-      const ids = this.storage.listIds(name);
+      const ids = await this.storage.listIds(name);
       const stored = await this.storage.readValues(name, ids, COLLECTION_SCHEMAS[name]);
       const records: Entity[] = [...(this.defaultRecords[name] ?? []), ...stored];
       return new Map(records.map(record => [record.id, record as Records[Name]]));
@@ -53,10 +53,10 @@ export class RecordCache {
   /** A summary that is missing or unreadable is made again from its document. */
   private async readSummaries(): Promise<DocumentSummary[]> {
     const { storage } = this;
-    const summaryIds = storage.listIds(SUMMARY_KIND);
+    const summaryIds = await storage.listIds(SUMMARY_KIND);
     const summaries = await storage.readValues(SUMMARY_KIND, summaryIds, documentSummarySchema);
     const summarizedIds = new Set(summaries.map(summary => summary.id));
-    const missingIds = storage.listIds('documents').filter(id => !summarizedIds.has(id));
+    const missingIds = (await storage.listIds('documents')).filter(id => !summarizedIds.has(id));
     const documents = await storage.readValues(
       'documents',
       missingIds,

@@ -47,8 +47,8 @@ export class RecordStore {
   private readonly cache: RecordCache;
   private readonly clock: Clock;
 
-  constructor(options: StoreOptions, keys: string[]) {
-    this.storage = new JsonStorage(options.storage, keys, () =>
+  constructor(options: StoreOptions) {
+    this.storage = new JsonStorage(options.storage, () =>
       this.notifyListeners({ collections: [], stateIds: [] }),
     );
     this.cache = new RecordCache(this.storage, options.defaultRecords);
@@ -91,14 +91,15 @@ export class RecordStore {
     return [...(await this.cache.getCollection(name)).values()];
   }
 
-  listDocumentIds(): string[] {
+  listDocumentIds(): Promise<string[]> {
     return this.storage.listIds('documents');
   }
 
   /** The records found unreadable so far that nothing has replaced. */
-  listUnreadableRecords(): { collection: CollectionName; id: string }[] {
+  async listUnreadableRecords(): Promise<{ collection: CollectionName; id: string }[]> {
+    const entries = await this.storage.listUnreadableEntries();
     return COLLECTION_NAMES.flatMap(collection =>
-      this.storage.listUnreadableIds(collection).map(id => ({ collection, id })),
+      entries.filter(({ kind }) => kind === collection).map(({ id }) => ({ collection, id })),
     );
   }
 

@@ -15,13 +15,13 @@ const FORMAT_VERSION_STATE: LocalState<number | null> = {
 export async function openStore(
   options: StoreOptions & { tokenStorage: TokenStorage },
 ): Promise<RecordStore> {
-  const keys = await options.storage.getAllKeys();
-  if (keys.length === 0) {
+  const store = new RecordStore(options);
+  const formatVersion = await store.getState(FORMAT_VERSION_STATE);
+  if (formatVersion === null) {
     // The iOS keychain outlives an uninstall, so a new store can find an old token.
     await options.tokenStorage.clearToken();
   }
-  const store = new RecordStore(options, keys);
-  if ((await store.getState(FORMAT_VERSION_STATE)) !== FORMAT_VERSION) {
+  if (formatVersion !== FORMAT_VERSION) {
     await store.setState(FORMAT_VERSION_STATE, FORMAT_VERSION);
   }
   return store;

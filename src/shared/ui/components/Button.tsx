@@ -19,7 +19,7 @@ const VARIANTS = {
 export type ButtonVariant = keyof typeof VARIANTS;
 
 interface ControlProps {
-  /** The visible text, if the control has any, and the accessible name. */
+  /** The visible text, where the control shows one, and the accessible name. */
   label: string;
   onPress: PressHandler;
   isDisabled?: boolean;

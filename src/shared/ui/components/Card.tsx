@@ -23,7 +23,10 @@ export function ListGroup({ className, children, ...viewProps }: ViewProps): Rea
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
-          <View key={child.key} className={clsx('border-border', index > 0 && 'border-t')}>
+          <View
+            key={child.key}
+            className={clsx('border-border', index > 0 ? 'border-t' : 'border-t-0')}
+          >
             {child}
           </View>
         ))}
@@ -43,7 +46,8 @@ export function GroupedListItem({ isFirst, isLast, children }: GroupedListItemPr
     <View
       className={clsx(
         'overflow-hidden border-x border-b border-border bg-card',
-        isFirst && 'rounded-t-2xl border-t',
+        // Android clips the children away when a border width is removed, so it is set to 0.
+        isFirst ? 'rounded-t-2xl border-t' : 'border-t-0',
         isLast && 'rounded-b-2xl',
       )}
     >

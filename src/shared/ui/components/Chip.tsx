@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+// React Native's own ScrollView loses its gesture to a bottom sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 

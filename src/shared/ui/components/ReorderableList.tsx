@@ -34,7 +34,12 @@ function Row<Item>({
   onMove,
 }: RowProps<Item>): ReactElement {
   return (
-    <View className={clsx('flex-row items-center border-border bg-card', !isFirst && 'border-t')}>
+    <View
+      className={clsx(
+        'flex-row items-center border-border bg-card',
+        isFirst ? 'border-t-0' : 'border-t',
+      )}
+    >
       <Sortable.Handle>
         <View
           accessible

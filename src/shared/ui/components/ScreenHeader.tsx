@@ -31,13 +31,7 @@ export function ScreenHeader({
   if (header === 'large') {
     return (
       <View className="min-h-[64px] flex-row items-center gap-3 px-5 py-2.5">
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          className="flex-1"
-        >
+        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
           {title}
         </Text>
         {actions}

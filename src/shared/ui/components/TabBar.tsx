@@ -1,10 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { useThemeColors } from '../hooks/useTheme';
 import { useToastInset } from '../overlays/ToastProvider';
 import { TONES } from '../theme';
 import { Text } from './Text';
+
+// iOS has no tab trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Render it as an element, because it uses hooks: `tabBar={props => <TabBar {...props} />}`. */
 export function TabBar({
@@ -43,7 +46,7 @@ export function TabBar({
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={handlePress}

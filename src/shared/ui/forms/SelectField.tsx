@@ -28,7 +28,7 @@ interface SelectSheetProps<Value extends string> {
 }
 
 /** Calls `onChange` and then `onClose` on a choice. A long list gets a search field. */
-export function SelectSheet<Value extends string>({
+function SelectSheet<Value extends string>({
   title,
   options,
   value,

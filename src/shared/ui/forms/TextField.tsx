@@ -60,6 +60,7 @@ export function TextField({
   leading,
   trailing,
   inputStyle,
+  autoFocus,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const scope = useContext(FieldScopeContext);
@@ -90,6 +91,13 @@ export function TextField({
       scope?.inputs.delete(input);
     };
   }, [scope, isEditable]);
+
+  // The native `autoFocus` prop ignores `selectTextOnFocus` on iOS.
+  useEffect(() => {
+    if (autoFocus) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus]);
 
   // Runs again for `error`, because the message makes the field taller.
   useEffect(() => {

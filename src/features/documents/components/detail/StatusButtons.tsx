@@ -6,6 +6,7 @@ import type { DocumentDetails } from '../../../../shared/domain/documentDetails'
 import { Button } from '../../../../shared/ui';
 import { isActionAllowed } from '../../domain/documentActions';
 import { useDocumentNavigation } from '../../hooks/useDocumentNavigation';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import type { PaymentActions } from '../../hooks/usePaymentActions';
 import { useStatusActions } from '../../hooks/useStatusActions';
 import { useUndeleteDocument } from '../../hooks/useUndeleteDocument';
@@ -23,6 +24,7 @@ export function StatusButtons({ details, paymentActions }: StatusButtonsProps): 
   const { openDocument, openPreview } = useDocumentNavigation(details);
   const statusActions = useStatusActions(details);
   const undelete = useUndeleteDocument();
+  const hasJustChanged = useHasJustChanged(item.deleted ? 'deleted' : item.status);
 
   function listButtons(): (ButtonProps | false | null)[] {
     if (item.deleted) {
@@ -85,6 +87,8 @@ export function StatusButtons({ details, paymentActions }: StatusButtonsProps): 
           {...button}
         />
       ))}
+      {/* Absorbs a double tap, whose second half would press the next status's button. */}
+      {hasJustChanged && <View collapsable={false} className="absolute inset-0" />}
     </View>
   );
 }

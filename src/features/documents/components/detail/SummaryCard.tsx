@@ -7,7 +7,7 @@ import { formatMoney } from '../../../../shared/domain/money';
 import { formatAddressLine } from '../../../../shared/domain/text';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { useToday } from '../../../../shared/infrastructure/useToday';
-import { Card, ProgressBar, StatusBadge, Text } from '../../../../shared/ui';
+import { Card, HeadlineAmount, ProgressBar, StatusBadge, Text } from '../../../../shared/ui';
 
 export function SummaryCard({ details }: { details: DocumentDetails }): ReactElement {
   const { document, item, customer } = details;
@@ -45,9 +45,7 @@ export function SummaryCard({ details }: { details: DocumentDetails }): ReactEle
       </View>
       <View accessible>
         <Text variant="secondary">{hasBalance ? 'Balance due' : 'Total'}</Text>
-        <Text variant="amountLarge" numberOfLines={1} adjustsFontSizeToFit>
-          {formatAmount(hasBalance ? item.balanceDue : item.total)}
-        </Text>
+        <HeadlineAmount text={formatAmount(hasBalance ? item.balanceDue : item.total)} />
       </View>
       {item.amountPaid > 0 && (
         <View className="-mt-1 gap-1.5">

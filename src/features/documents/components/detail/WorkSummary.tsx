@@ -19,9 +19,9 @@ import {
   calculateLineTotal,
   calculateTotals,
 } from '../../../../shared/domain/totals';
+import { formatSectionSize } from '../../../../shared/domain/measurement/formatSize';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { Icon, ListGroup, Section, Text } from '../../../../shared/ui';
-import { formatSectionSize } from '../../../estimating';
 
 /** A longer document opens with its sections collapsed. */
 const MAX_EXPANDED_LINE_COUNT = 6;

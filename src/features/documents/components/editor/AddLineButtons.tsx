@@ -2,9 +2,8 @@ import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
-import { Button, Columns, FieldError, Text } from '../../../../shared/ui';
+import { FieldAnchor, Button, Columns, FieldError, Text } from '../../../../shared/ui';
 import type { FieldHandle } from '../../../../shared/ui/forms/Field';
-import { FieldAnchor } from './FieldAnchor';
 
 interface AddLineButtonsProps {
   ref: Ref<FieldHandle>;

@@ -4,11 +4,10 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Customer } from '../../../../shared/domain/entities/customer';
 import { useLiveRecords } from '../../../../shared/infrastructure/query/storeQueries';
-import { Avatar, FieldError, IconTile, ListRow } from '../../../../shared/ui';
+import { FieldAnchor, Avatar, FieldError, IconTile, ListRow } from '../../../../shared/ui';
 import { CustomerPickerSheet } from '../../../customers';
 import { resolveServiceAddress } from '../../domain/editor/dependentFields';
 import type { EditorForm } from '../../hooks/editor/useEditorState';
-import { FieldAnchor } from './FieldAnchor';
 
 interface CustomerRowProps {
   form: EditorForm;

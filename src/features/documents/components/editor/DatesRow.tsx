@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { formatDate, type CalendarDate } from '../../../../shared/domain/calendarDate';
 import type { DocumentKind } from '../../../../shared/domain/entities/document';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
-import { DatePickerSheet } from '../../../../shared/ui';
+import { FieldAnchor, DatePickerSheet } from '../../../../shared/ui';
 import { getEndDateName, shiftEndDate } from '../../domain/editor/dependentFields';
 import type { EditorForm } from '../../hooks/editor/useEditorState';
-import { FieldAnchor } from './FieldAnchor';
 import { ValueCell } from './ValueCell';
 
 const END_DATE_LABELS = { dueDate: 'Due', validUntil: 'Valid until' };

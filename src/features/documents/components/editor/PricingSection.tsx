@@ -9,6 +9,7 @@ import { formatMoney } from '../../../../shared/domain/money';
 import type { Totals } from '../../../../shared/domain/totals';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import {
+  FieldAnchor,
   Columns,
   FormDecimalField,
   FormSelectField,
@@ -19,7 +20,6 @@ import { CurrencyField } from '../../../settings';
 import type { ContentErrors } from '../../domain/contentRules';
 import type { EditorForm } from '../../hooks/editor/useEditorState';
 import { AdjustmentField } from './AdjustmentField';
-import { FieldAnchor } from './FieldAnchor';
 
 const PRICE_DISPLAY_DESCRIPTIONS: Record<PriceDisplay, string> = {
   itemized: 'Quantity and price on every line',

@@ -2,9 +2,9 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Section } from '../../../../shared/domain/entities/document';
+import { formatSectionSize } from '../../../../shared/domain/measurement/formatSize';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { Icon, Text } from '../../../../shared/ui';
-import { formatSectionSize } from '../../../estimating';
 
 const ROW_CLASSES =
   'min-h-[46px] flex-row flex-wrap content-center items-center justify-end gap-x-3 bg-muted py-2 pr-4';

@@ -2,9 +2,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { formatAddressLine } from '../../../../shared/domain/text';
-import { Button, FormTextField, Sheet } from '../../../../shared/ui';
+import { FieldAnchor, Button, FormTextField, Sheet } from '../../../../shared/ui';
 import type { EditorForm } from '../../hooks/editor/useEditorState';
-import { FieldAnchor } from './FieldAnchor';
 import { ValueCell } from './ValueCell';
 
 export function ServiceAddressRow({ form }: { form: EditorForm }): ReactElement {

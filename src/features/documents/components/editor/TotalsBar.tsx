@@ -1,14 +1,17 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '../../../../shared/domain/decimal';
 import { formatMoney } from '../../../../shared/domain/money';
 import type { Totals } from '../../../../shared/domain/totals';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
-import { Button, Columns, Text } from '../../../../shared/ui';
+import { Button, Columns, Text, useIsKeyboardVisible } from '../../../../shared/ui';
 
 /** A longer total takes a smaller size, so that it fits beside the subtotal at 320 points. */
 const MAX_LARGE_TOTAL_LENGTH = 11;
+
+/** Above this text scale, the totals would leave no room for a field over the keyboard. */
+const MAX_FONT_SCALE_WITH_KEYBOARD = 1.3;
 
 interface TotalsBarProps {
   totals: Totals;
@@ -26,7 +29,18 @@ export function TotalsBar(props: TotalsBarProps): ReactElement {
   const formatAmount = (amount: number): string => formatMoney(amount, currency, locale);
   const isNegative = totals.subtotal < 0;
   const totalText = isNegative ? '—' : formatAmount(totals.total);
+  const { fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const buttons = (
+    <Columns minColumnWidth={64}>
+      <Button label={props.saveLabel} variant="secondary" onPress={props.onSave} />
+      <Button label="Preview" icon={Eye} onPress={props.onPreview} />
+    </Columns>
+  );
 
+  if (isKeyboardVisible && fontScale > MAX_FONT_SCALE_WITH_KEYBOARD) {
+    return buttons;
+  }
   return (
     <>
       <View className="flex-row items-end justify-between gap-3">
@@ -55,10 +69,7 @@ export function TotalsBar(props: TotalsBarProps): ReactElement {
           </Text>
         </View>
       </View>
-      <Columns minColumnWidth={64}>
-        <Button label={props.saveLabel} variant="secondary" onPress={props.onSave} />
-        <Button label="Preview" icon={Eye} onPress={props.onPreview} />
-      </Columns>
+      {buttons}
     </>
   );
 }

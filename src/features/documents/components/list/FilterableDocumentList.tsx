@@ -13,13 +13,11 @@ interface FilterableDocumentListProps {
   items: readonly DocumentListItem[];
   /** Whether `items` is only the top of the list so far. */
   isLoading: boolean;
-  businessCurrency: string;
 }
 
 export function FilterableDocumentList({
   items,
   isLoading,
-  businessCurrency,
 }: FilterableDocumentListProps): ReactElement {
   const today = useToday();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -31,12 +29,7 @@ export function FilterableDocumentList({
       header={
         <View className="-mb-1 gap-3 pt-0.5">
           <BackupNotice />
-          <OwedBanner
-            items={items}
-            isLoading={isLoading}
-            businessCurrency={businessCurrency}
-            onFilter={setFilter}
-          />
+          <OwedBanner items={items} isLoading={isLoading} onFilter={setFilter} />
           <SearchField
             label="Search documents"
             placeholder="Customer or number"

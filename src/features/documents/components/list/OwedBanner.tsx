@@ -5,8 +5,9 @@ import { formatMoney } from '../../../../shared/domain/money';
 import { calculateReceivables } from '../../../../shared/domain/receivables';
 import { formatCount } from '../../../../shared/domain/text';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
+import { useBusiness } from '../../../../shared/infrastructure/query/storeQueries';
 import { useToday } from '../../../../shared/infrastructure/useToday';
-import { Text } from '../../../../shared/ui';
+import { HeadlineAmount, Text } from '../../../../shared/ui';
 import { EMPTY_FILTER, type DocumentFilter } from '../../domain/filterDocuments';
 
 const PENDING_FIGURE = '…';
@@ -40,17 +41,12 @@ interface OwedBannerProps {
   items: readonly DocumentListItem[];
   /** While `items` is only the top of the list, the figures are held back. */
   isLoading: boolean;
-  /** Shown first, and as zero when nothing is owed. */
-  businessCurrency: string;
   onFilter: (filter: DocumentFilter) => void;
 }
 
-export function OwedBanner({
-  items,
-  isLoading,
-  businessCurrency,
-  onFilter,
-}: OwedBannerProps): ReactElement {
+/** The business's currency comes first, and shows as zero when nothing is owed. */
+export function OwedBanner({ items, isLoading, onFilter }: OwedBannerProps): ReactElement {
+  const businessCurrency = useBusiness().data?.currency;
   const { locale } = useDependencies();
   const today = useToday();
   const receivables = useMemo(() => calculateReceivables(items, today), [items, today]);
@@ -58,8 +54,8 @@ export function OwedBanner({
     () => items.filter(item => !item.deleted && isAwaitingAnswer(item)).length,
     [items],
   );
-  const main = receivables.find(({ currency }) => currency === businessCurrency) ??
-    receivables[0] ?? { currency: businessCurrency, owed: 0 };
+  const main = receivables.find(({ currency }) => currency === businessCurrency) ?? receivables[0];
+  const mainCurrency = main?.currency ?? businessCurrency;
   const otherAmounts = receivables
     .filter(other => other !== main)
     .map(({ owed, currency }) => formatMoney(owed, currency, locale));
@@ -73,9 +69,14 @@ export function OwedBanner({
         <Text variant="sectionLabel" tone="onPrimary">
           Owed to you
         </Text>
-        <Text variant="amountLarge" tone="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
-          {isLoading ? PENDING_FIGURE : formatMoney(main.owed, main.currency, locale)}
-        </Text>
+        <HeadlineAmount
+          tone="onPrimary"
+          text={
+            isLoading || !mainCurrency
+              ? PENDING_FIGURE
+              : formatMoney(main?.owed ?? 0, mainCurrency, locale)
+          }
+        />
         {!isLoading && otherAmounts.length > 0 && (
           <Text variant="amount" tone="onPrimary">{`and ${otherAmounts.join(', ')}`}</Text>
         )}

@@ -10,7 +10,7 @@ import {
   typeInto,
   waitForEditor,
   waitForTotal,
-} from '../../../../../test/support/editorDriver';
+} from '../../../../../test/support/screenDriver';
 
 const TRIM_PAINT = { kind: 'paint', description: 'Trim paint', quantity: 1 } as const;
 

@@ -9,7 +9,7 @@ import {
   renderEditor,
   saveDraft,
   typeInto,
-} from '../../../../../test/support/editorDriver';
+} from '../../../../../test/support/screenDriver';
 import type { RenderedApp } from '../../../../../test/support/renderApp';
 import { writeRecords } from '../../../../../test/support/store';
 import { listUnsavedEdits } from '../../infrastructure/unsavedEdits';

@@ -6,7 +6,7 @@ import {
   submitLine,
   typeInto,
   waitForTotal,
-} from '../../../../../test/support/editorDriver';
+} from '../../../../../test/support/screenDriver';
 import * as lineFormatting from '../../../../shared/domain/lineItems';
 import * as totals from '../../../../shared/domain/totals';
 

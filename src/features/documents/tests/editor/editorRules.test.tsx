@@ -11,7 +11,7 @@ import {
   typeInto,
   waitForEditor,
   waitForTotal,
-} from '../../../../../test/support/editorDriver';
+} from '../../../../../test/support/screenDriver';
 
 const TWO_LINES = [
   buildLineItem({ id: 'walls', description: 'Paint walls', quantity: 10, unitPrice: 50 }),

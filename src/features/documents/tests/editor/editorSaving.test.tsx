@@ -10,7 +10,7 @@ import {
   renderEditor,
   saveDraft,
   typeInto,
-} from '../../../../../test/support/editorDriver';
+} from '../../../../../test/support/screenDriver';
 
 test('a double tap on Save draft makes one document', async () => {
   const app = await renderAppWithRecords();

@@ -19,7 +19,9 @@ function renderLine(line: PrintedLine): Markup {
 
 /** The heading shares a block with the first line, so that it never ends a page. */
 function renderGroup({ heading, lines }: PrintedGroup): Markup[] {
-  const headingRow = heading && renderRow('section', html`${heading.name}`, heading.figures);
+  const size = heading?.size ? html`<span class="size">${heading.size}</span>` : null;
+  const headingRow =
+    heading && renderRow('section', html`${heading.name} ${size}`, heading.figures);
   return lines.map((line, index) =>
     renderUnsplitBlock(line.title, html`${index === 0 && headingRow}${renderLine(line)}`),
   );

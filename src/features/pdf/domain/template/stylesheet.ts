@@ -65,6 +65,7 @@ h1 { font-size: 30px; line-height: 34px; letter-spacing: -0.5px; color: ${ACCENT
 .figure, .amount-row b { white-space: nowrap; font-variant-numeric: tabular-nums; }
 .column-labels { border-bottom: 2px solid ${TEXT_COLOR}; }
 .section { font-weight: 700; background: ${ACCENT_FILL}; }
+.size { margin-left: 4px; font-weight: 400; color: ${MUTED_COLOR}; }
 .detail { font-size: 11px; line-height: 15px; color: ${MUTED_COLOR}; }
 .tag {
   margin-left: 4px; padding: 1px 6px; border-radius: 4px; font-size: 10px; white-space: nowrap;

@@ -1,11 +1,16 @@
 import { createErrorResponse } from '../../../../../dev/fakeBackend/FakeBackend';
+import { FakeLifecycle } from '../../../../../dev/standIns/FakeLifecycle';
 import { FakeNetwork } from '../../../../../dev/standIns/FakeNetwork';
 import { sendRequest } from '../sendRequest';
 
 const TIMEOUT_MESSAGE = 'That took too long. Try again where the signal is stronger.';
 
-function getHealth(fetch: typeof globalThis.fetch, network = new FakeNetwork()) {
-  const services = { apiBaseUrl: 'https://api.brushbook.test', fetch, network };
+function getHealth(
+  fetch: typeof globalThis.fetch,
+  network = new FakeNetwork(),
+  lifecycle = new FakeLifecycle(),
+) {
+  const services = { apiBaseUrl: 'https://api.brushbook.test', fetch, network, lifecycle };
   return sendRequest(services, client => client.GET('/health'));
 }
 
@@ -46,6 +51,24 @@ test('aborts a request after 20 seconds', async () => {
 
   expect(request.signal.aborted).toBe(true);
   expect(await failure).toMatchObject({ userMessage: TIMEOUT_MESSAGE });
+});
+
+test('time in the background does not count towards the timeout', async () => {
+  jest.useFakeTimers();
+  const lifecycle = new FakeLifecycle();
+  const respondLate = () =>
+    new Promise<Response>(resolve =>
+      setTimeout(() => resolve(Response.json({ status: 'ok' })), 61_000),
+    );
+  const result = getHealth(respondLate, new FakeNetwork(), lifecycle);
+  await jest.advanceTimersByTimeAsync(0);
+
+  lifecycle.setForeground(false);
+  await jest.advanceTimersByTimeAsync(60_000);
+  lifecycle.setForeground(true);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await result).toEqual({ status: 'ok' });
 });
 
 test('times out on a body that never ends', async () => {

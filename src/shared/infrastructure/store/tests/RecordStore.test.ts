@@ -144,7 +144,9 @@ describe.each([
   test('is reported, also after a relaunch', async () => {
     const { store } = await reopenStore(await openDamagedStore());
 
-    expect(store.listUnreadableRecords()).toEqual([{ collection: 'customers', id: 'customer-1' }]);
+    expect(await store.listUnreadableRecords()).toEqual([
+      { collection: 'customers', id: 'customer-1' },
+    ]);
   });
 });
 

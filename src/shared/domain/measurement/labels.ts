@@ -1,13 +1,13 @@
-import { formatNumber } from '../../../shared/domain/decimal';
-import type { Unit } from '../../../shared/domain/entities/lineItem';
+import { formatNumber } from '../decimal';
+import type { Unit } from '../entities/lineItem';
 import {
   isCountBasis,
   type QuantityBasis,
   type QuantityRule,
   type SizeBasis,
   type Surface,
-} from '../../../shared/domain/entities/measurement';
-import type { PresetCategory } from '../../../shared/domain/entities/presetCategory';
+} from '../entities/measurement';
+import type { PresetCategory } from '../entities/presetCategory';
 import type { Count, Dimension } from './requiredInputs';
 
 /** What the wording of a measurement depends on. */

@@ -96,5 +96,5 @@ export async function saveDraft(): Promise<void> {
 
 export async function listStoredDocuments(app: RenderedApp): Promise<Document[]> {
   const store = await app.openStore();
-  return store.findRecords('documents', store.listDocumentIds());
+  return store.findRecords('documents', await store.listDocumentIds());
 }

@@ -7,8 +7,8 @@ import {
   type Ref,
 } from 'react';
 import { View } from 'react-native';
-import type { FieldHandle } from '../../../../shared/ui/forms/Field';
-import { FieldScopeContext } from '../../../../shared/ui/hooks/useFieldScope';
+import type { FieldHandle } from './Field';
+import { FieldScopeContext } from '../hooks/useFieldScope';
 
 interface FieldAnchorProps {
   ref: Ref<FieldHandle>;

@@ -1,6 +1,6 @@
-import { formatNumber } from '../../../shared/domain/decimal';
-import type { Section } from '../../../shared/domain/entities/document';
-import type { MeasurementInput } from '../../../shared/domain/entities/measurement';
+import { formatNumber } from '../decimal';
+import type { Section } from '../entities/document';
+import type { MeasurementInput } from '../entities/measurement';
 import { getCountNoun, getSizeWording, type LabelContext } from './labels';
 import { formatLengths } from './lengths';
 import { listRequiredInputs, type MeasuredWork } from './requiredInputs';

@@ -1,4 +1,4 @@
-import { formatNumber, parseDecimal } from '../../../shared/domain/decimal';
+import { formatNumber, parseDecimal } from '../decimal';
 
 export const INCHES_PER_FOOT = 12;
 

@@ -1,4 +1,5 @@
 import {
+  isItemIncluded,
   COUNT_BASES,
   SIZE_BASES,
   SURFACES,
@@ -7,9 +8,8 @@ import {
   type SizeBasis,
   type Surface,
   type WorkItem,
-} from '../../../shared/domain/entities/measurement';
-import type { PresetCategory } from '../../../shared/domain/entities/presetCategory';
-import { isItemIncluded } from './measureSection';
+} from '../entities/measurement';
+import type { PresetCategory } from '../entities/presetCategory';
 
 export const DIMENSIONS = ['lengthFeet', 'widthFeet', 'heightFeet', 'gableRiseFeet'] as const;
 export const COUNTS = [...COUNT_BASES, 'coatCount', 'gableCount'] as const;
