@@ -8,19 +8,21 @@ export type LogoChange = 'keep' | 'remove' | LogoImage;
 /** A new logo gets a new file name, so that a failed save leaves the old one in place. */
 export async function saveBusiness(
   { store, files }: Pick<Dependencies, 'store' | 'files'>,
-  fields: BusinessFields,
+  changes: Partial<BusinessFields>,
   logoChange: LogoChange,
 ): Promise<void> {
-  const previousFileName = (await store.getBusiness()).logoFileName;
-  let logoFileName = logoChange === 'keep' ? previousFileName : null;
+  let logoFileName: string | null = null;
   if (typeof logoChange === 'object') {
     logoFileName = `logo-${createId()}.${logoChange.mimeType === 'image/png' ? 'png' : 'jpg'}`;
     await files.writeFile(getLogoFile(logoFileName), logoChange.base64, 'base64');
   }
-  await store.runTransaction(async transaction => {
-    transaction.saveRecord('business', { ...(await store.getBusiness()), ...fields, logoFileName });
+  const previousFileName = await store.runTransaction(async transaction => {
+    const business = await store.getBusiness();
+    const logoFields = logoChange === 'keep' ? {} : { logoFileName };
+    transaction.saveRecord('business', { ...business, ...changes, ...logoFields });
+    return business.logoFileName;
   });
-  if (previousFileName !== null && previousFileName !== logoFileName) {
+  if (previousFileName !== null && logoChange !== 'keep') {
     // The save has succeeded, and a leftover file is harmless.
     await files.deleteFile(getLogoFile(previousFileName)).catch(() => undefined);
   }

@@ -11,6 +11,7 @@ import {
   type BusinessFields,
   type BusinessFormValues,
 } from '../domain/businessForm';
+import { pickChangedFields } from '../domain/pickChangedFields';
 
 export interface BusinessForm {
   control: Control<BusinessFormValues, unknown, BusinessFields>;
@@ -25,10 +26,11 @@ export function useBusinessForm(business: Business): BusinessForm {
   const dependencies = useDependencies();
   const { locale } = dependencies;
   const runAction = useAction();
+  const [initialBusiness] = useState(business);
   const [logoChange, setLogoChange] = useState<LogoChange>('keep');
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createBusinessFormSchema(locale)),
-    defaultValues: toBusinessFormValues(business, locale),
+    defaultValues: toBusinessFormValues(initialBusiness, locale),
   });
 
   return {
@@ -39,9 +41,10 @@ export function useBusinessForm(business: Business): BusinessForm {
     isDirty: formState.isDirty || logoChange !== 'keep',
     submit: onSaved =>
       handleSubmit(async fields => {
+        const changes = pickChangedFields(initialBusiness, fields);
         if (
           await runAction(
-            () => saveBusiness(dependencies, fields, logoChange),
+            () => saveBusiness(dependencies, changes, logoChange),
             'Business details saved',
           )
         ) {

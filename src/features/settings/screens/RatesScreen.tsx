@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Rates } from '../../../shared/domain/entities/rates';
 import { getCurrencySymbol } from '../../../shared/domain/money';
@@ -15,27 +15,32 @@ import {
   useAction,
   useUnsavedChangesGuard,
 } from '../../../shared/ui';
+import { saveRates } from '../application/saveRates';
+import { pickChangedFields } from '../domain/pickChangedFields';
 import { createRatesFormSchema, toRatesFormValues, type RateFields } from '../domain/ratesForm';
 
 function RatesForm({ rates }: { rates: Rates }): ReactElement {
-  const { store, locale } = useDependencies();
+  const dependencies = useDependencies();
+  const { locale } = dependencies;
+  const [initialRates] = useState(rates);
   const { data: business } = useBusiness();
   const runAction = useAction();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createRatesFormSchema(locale)),
-    defaultValues: toRatesFormValues(rates, locale),
+    defaultValues: toRatesFormValues(initialRates, locale),
   });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
   const prefix = business && getCurrencySymbol(business.currency, locale);
 
-  async function saveRates(fields: RateFields): Promise<void> {
-    if (await runAction(() => store.saveRecord('rates', { ...rates, ...fields }), 'Rates saved')) {
+  async function submitRates(fields: RateFields): Promise<void> {
+    const changes = pickChangedFields(initialRates, fields);
+    if (await runAction(() => saveRates(dependencies, changes), 'Rates saved')) {
       leaveScreen();
     }
   }
 
   return (
-    <Screen title="Rates" bottomBar={<Button label="Save" onPress={handleSubmit(saveRates)} />}>
+    <Screen title="Rates" bottomBar={<Button label="Save" onPress={handleSubmit(submitRates)} />}>
       <Notice message="Presets use these rates. Documents you've already made keep their prices." />
       <Section title="Your time">
         <FormDecimalField
