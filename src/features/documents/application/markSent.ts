@@ -2,6 +2,7 @@ import { loadDocumentDetails } from '../../../shared/infrastructure/store/loadDo
 import { findMissingContent } from '../domain/contentRules';
 import { assertActionAllowed } from '../domain/documentActions';
 import { createCustomerSnapshot } from '../domain/reviseDocument';
+import { allocateUniqueNumber } from './allocateUniqueNumber';
 import { assertNoContentErrors } from './assertNoContentErrors';
 import type { DocumentDependencies } from './DocumentDependencies';
 
@@ -15,6 +16,7 @@ export function markSent(
     assertNoContentErrors(findMissingContent(document));
     transaction.saveRecord('documents', {
       ...document,
+      number: await allocateUniqueNumber(store, transaction, document),
       status: 'sent',
       sentAt: clock.getNow().toISOString(),
       customerSnapshot: createCustomerSnapshot(customer),

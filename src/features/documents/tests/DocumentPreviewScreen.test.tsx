@@ -26,6 +26,17 @@ function waitForViewer() {
   return screen.findByRole('button', { name: 'Share', disabled: false });
 }
 
+test('a draft whose number another document holds is renumbered before its PDF is rendered', async () => {
+  const documents = [buildQuote(), buildQuote({ id: 'other', status: 'sent', deleted: true })];
+  const app = await openPreview(buildQuote(), { documents });
+
+  await waitForViewer();
+
+  expect((await readQuote(app)).number).toBe('Q-0002');
+  expect(app.services.pdfRenderer.requests).toHaveLength(1);
+  expect(app.services.pdfRenderer.requests[0]!.html).toContain('Q-0002');
+});
+
 describe('a PDF failure', () => {
   test('offers Retry, which shows the PDF', async () => {
     const { services } = await openDocument(buildQuote());
