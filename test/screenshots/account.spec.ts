@@ -8,7 +8,14 @@ import {
   submitEmail,
 } from '../e2e/support/account';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
-import { buildBusiness, buildCustomer, buildInvoice, buildQuote } from '../support/builders';
+import {
+  buildBusiness,
+  buildCustomer,
+  buildInvoice,
+  buildLineItem,
+  buildPayment,
+  buildQuote,
+} from '../support/builders';
 import { test } from './support/fixtures';
 import { pressButton } from '../e2e/support/pressButton';
 
@@ -88,11 +95,24 @@ test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) 
   const sharedRecords = { customers: [buildCustomer()] };
   const quote = buildQuote({ status: 'accepted' });
   const invoice = buildInvoice({ status: 'sent', sourceQuoteId: quote.id });
+  const staleDraft = buildInvoice({
+    id: 'stale',
+    number: 'INV-0002',
+    currency: 'CAD',
+    updatedAt: '2027-01-06T12:00:00.000Z',
+  });
+  const sentVersion = buildInvoice({
+    id: 'stale',
+    number: 'INV-0002',
+    status: 'sent',
+    lineItems: [buildLineItem({ quantity: 80 })],
+  });
   await openApp();
   await launchWithRecords(page, {
     ...sharedRecords,
     business: [buildBusiness()],
-    documents: [quote, invoice],
+    documents: [quote, invoice, sentVersion],
+    payments: [buildPayment(), buildPayment({ id: 'payment-2', documentId: 'stale' })],
   });
   await signIn(page, inboxUrl, email);
   await createBackup(page);
@@ -101,7 +121,8 @@ test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) 
     business: [
       buildBusiness({ name: 'Featherstonehaugh & Daughters Fine Painting and Decorating' }),
     ],
-    documents: [quote, { ...invoice, id: 'invoice-2' }, buildQuote({ id: 'draft' })],
+    documents: [quote, { ...invoice, id: 'invoice-2' }, buildQuote({ id: 'draft' }), staleDraft],
+    payments: [buildPayment({ id: 'payment-3', documentId: 'invoice-2' })],
   });
   await signIn(page, inboxUrl, email);
 
@@ -124,6 +145,10 @@ test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) 
   await pressButton(page, "Use the backup's");
   await waitForText(page, 'Restored from your backup');
   await captureScreen('account-restore-summary');
+  await page
+    .getByText('Quotes invoiced twice')
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('account-restore-summary-end');
 });
 
 test('restore from onboarding', async ({ page, openApp, captureScreen, inboxUrl }) => {

@@ -5,6 +5,7 @@ import { getLogoFile } from '../../../shared/domain/logo';
 import type { FileService } from '../../../shared/domain/services';
 import { IS_ONBOARDED_STATE } from '../../../shared/infrastructure/store/onboardingState';
 import { mergeSettings, type SettingsSource } from '../domain/mergeSettings';
+import { findPaymentConflicts } from '../domain/paymentConflicts';
 import { EMPTY_SUMMARY, type RestoreSummary } from '../domain/restoreSummary';
 import { getBackupActivity } from '../infrastructure/BackupActivity';
 import { PENDING_RESTORE_STATE } from '../infrastructure/backupState';
@@ -46,6 +47,13 @@ async function beginRestore(
       name =>
         merged[name].updatedAt === remote[name].updatedAt && !dequal(merged[name], local[name]),
     ).length;
+    const { repeatedPaymentDocumentIds, currencyChanges } = findPaymentConflicts(
+      {
+        documents: (await store.getDocumentIndex()).listItems(),
+        payments: await store.listRecords('payments'),
+      },
+      backup.collections,
+    );
     const { userId, revision, savedAt } = backup;
     transaction.setState(PENDING_RESTORE_STATE, {
       userId,
@@ -53,7 +61,12 @@ async function beginRestore(
       savedAt,
       settings: remote,
       journalFileCount,
-      summary: { ...EMPTY_SUMMARY, updated: { documents: 0, others: updatedCount } },
+      repeatedPaymentDocumentIds,
+      summary: {
+        ...EMPTY_SUMMARY,
+        currencyChanges,
+        updated: { documents: 0, others: updatedCount },
+      },
     });
     // Onboarding after this write would replace the restored Business with a newer, empty one.
     transaction.setState(IS_ONBOARDED_STATE, true);

@@ -4,6 +4,7 @@ import {
   CHANGE_COUNT_STATE,
   type RecordStore,
 } from '../../../shared/infrastructure/store/RecordStore';
+import { filterDocuments } from '../domain/filterDocuments';
 import type { Settings } from '../domain/mergeSettings';
 import { createRecordKey } from '../domain/recordKeys';
 import { findCollisions, type RestoreSummary } from '../domain/restoreSummary';
@@ -59,7 +60,11 @@ function saveRevision(
   return store.runTransaction(async transaction => {
     const pending = await getPendingRestore(store);
     const isAhead = await isStoreAhead(store, pending.settings, remoteTimestamps);
-    const summary = { ...pending.summary, ...findCollisions(await store.getDocumentIndex()) };
+    const collisions = findCollisions(
+      await store.getDocumentIndex(),
+      new Set(pending.repeatedPaymentDocumentIds),
+    );
+    const summary = { ...pending.summary, ...collisions };
     const { business } = pending.settings;
     await updateBackupMeta(store, transaction, pending.userId, {
       revision: pending.revision,
@@ -92,9 +97,7 @@ export async function finishRestore(
     getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
     await yieldToEventLoop();
   }
-  const remoteDocuments = batches.flatMap(({ records }) =>
-    records.filter(record => 'number' in record),
-  );
+  const remoteDocuments = batches.flatMap(({ records }) => filterDocuments(records));
   await renumberDrafts(store, remoteDocuments);
   await undeleteReferencedCustomers(store);
   const summary = await saveRevision(store, remoteTimestamps);

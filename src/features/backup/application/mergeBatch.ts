@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
 import type { RecordStore } from '../../../shared/infrastructure/store/RecordStore';
+import { filterDocuments } from '../domain/filterDocuments';
 import { mergeRecord } from '../domain/mergeRecord';
 import { yieldToEventLoop } from '../domain/yieldToEventLoop';
 import { getPendingRestore, PENDING_RESTORE_STATE } from '../infrastructure/backupState';
 import type { BatchedCollectionName, RestoreBatch } from '../infrastructure/restoreJournal';
+import { keepReplacedVersions } from './keepReplacedVersions';
 
 /**
  * Reads and writes in one transaction, so that an edit made during the restore is merged like any
@@ -31,8 +33,17 @@ export function mergeBatch<Name extends BatchedCollectionName>(
         (local ? updated : added)[collection === 'documents' ? 'documents' : 'others'] += 1;
       }
     }
+    const replacedVersions = [
+      ...pending.summary.replacedVersions,
+      ...(await keepReplacedVersions(
+        store,
+        transaction,
+        filterDocuments(localRecords),
+        filterDocuments(records),
+      )),
+    ];
     if (transaction.recordWrites.length > 0) {
-      const summary = { ...pending.summary, added, updated };
+      const summary = { ...pending.summary, added, updated, replacedVersions };
       transaction.setState(PENDING_RESTORE_STATE, { ...pending, summary });
     }
     await yieldToEventLoop();

@@ -28,7 +28,12 @@ export function OnboardingRestoreView({ email }: { email: string }): ReactElemen
         title={TITLE}
         bottomBar={
           <>
-            <Button label="Try another e-mail" onPress={() => navigation.navigate('SignIn')} />
+            <Button label="Try again" onPress={retryRestore} />
+            <Button
+              label="Try another e-mail"
+              variant="secondary"
+              onPress={() => navigation.navigate('SignIn')}
+            />
             <Button label="Set up a new business" variant="ghost" onPress={navigation.goBack} />
           </>
         }
@@ -36,7 +41,7 @@ export function OnboardingRestoreView({ email }: { email: string }): ReactElemen
         <StatusCard
           icon={CloudOff}
           title="No backup found"
-          message={`There's no backup for ${email}. If you still have your old phone, back up there first, under Settings.`}
+          message={`There's no backup for ${email}. If you still have your old phone, back up there first, under Settings, then try again.`}
         />
       </Screen>
     );

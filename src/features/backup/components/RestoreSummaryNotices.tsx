@@ -7,7 +7,7 @@ import { useIsBackupRunning } from '../hooks/useBackupStatus';
 import { RESTORE_SUMMARY_STATE } from '../infrastructure/backupState';
 
 export function RestoreSummaryNotices(): ReactElement | null {
-  const { store } = useDependencies();
+  const { store, locale } = useDependencies();
   const runAction = useAction();
   const { data: summary } = useLocalState(RESTORE_SUMMARY_STATE);
   const isRunning = useIsBackupRunning();
@@ -23,7 +23,7 @@ export function RestoreSummaryNotices(): ReactElement | null {
         message={describeChanges(summary)}
         onDismiss={() => runAction(() => store.setState(RESTORE_SUMMARY_STATE, null))}
       />
-      {describeCollisions(summary).map(collision => (
+      {describeCollisions(summary, locale).map(collision => (
         <Notice key={collision.title} tone="warning" {...collision} />
       ))}
     </>

@@ -1,6 +1,7 @@
 import type { CollectionName, Records } from '../../../shared/domain/collections';
 import type { Business } from '../../../shared/domain/entities/business';
-import { EPOCH } from '../../../shared/domain/entities/entity';
+import type { Document } from '../../../shared/domain/entities/document';
+import { EPOCH, type Entity } from '../../../shared/domain/entities/entity';
 
 export function mergeCounters(
   first: Business,
@@ -12,7 +13,15 @@ export function mergeCounters(
   };
 }
 
-/** Fields that change without advancing `updatedAt`. They only increase, whichever record wins. */
+/** A number that a customer may have seen is never replaced by one that none has. */
+function mergePublication(first: Document, second: Document): Partial<Document> {
+  if (first.isNumberPublished === second.isNumberPublished) {
+    return {};
+  }
+  return { isNumberPublished: true, number: (first.isNumberPublished ? first : second).number };
+}
+
+/** Fields that change without advancing `updatedAt`. They never go back, whichever record wins. */
 const MONOTONIC_FIELD_MERGERS: {
   [Name in CollectionName]?: (
     first: Records[Name],
@@ -20,15 +29,20 @@ const MONOTONIC_FIELD_MERGERS: {
   ) => Partial<Records[Name]>;
 } = {
   business: mergeCounters,
-  documents: (first, second) => ({
-    isNumberPublished: first.isNumberPublished || second.isNumberPublished,
-  }),
+  documents: mergePublication,
 };
 
 /**
  * The newer `updatedAt` wins. A tie goes to the backup, so that all phones converge, except
  * between unedited defaults, where this version of the app keeps its own.
  */
+export function isLocalWinner(
+  local: Pick<Entity, 'updatedAt'>,
+  remote: Pick<Entity, 'updatedAt'>,
+): boolean {
+  return local.updatedAt > remote.updatedAt || remote.updatedAt === EPOCH;
+}
+
 export function mergeRecord<Name extends CollectionName>(
   collection: Name,
   local: Records[Name] | undefined,
@@ -37,9 +51,8 @@ export function mergeRecord<Name extends CollectionName>(
   if (!local) {
     return remote;
   }
-  const isLocalWinner = local.updatedAt > remote.updatedAt || remote.updatedAt === EPOCH;
   return {
-    ...(isLocalWinner ? local : remote),
+    ...(isLocalWinner(local, remote) ? local : remote),
     ...MONOTONIC_FIELD_MERGERS[collection]?.(local, remote),
   };
 }

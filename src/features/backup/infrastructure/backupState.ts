@@ -36,6 +36,8 @@ const pendingRestoreSchema = z.object({
   /** The backup's own, which tell at the end whether the phone's are ahead of them. */
   settings: z.object({ business: businessSchema, rates: ratesSchema }),
   journalFileCount: z.int(),
+  /** Ids, because a draft can get a new number before the summary names it. */
+  repeatedPaymentDocumentIds: z.array(z.string()).default([]),
   /** What the restore has changed so far. */
   summary: restoreSummarySchema,
 });

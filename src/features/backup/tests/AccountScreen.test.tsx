@@ -117,3 +117,19 @@ test('onboarding without a backup says so and leads back to the setup', async ()
 
   expect(await screen.findByText('Welcome to Brushbook')).toBeOnTheScreen();
 });
+
+test('onboarding restores on Try again once the old phone has backed up', async () => {
+  const oldPhone = await createPhone({ business: [buildBusiness()], documents: [buildQuote()] });
+  await renderApp({
+    services: createFakeServices({ fetch: oldPhone.backend.fetch }),
+    isOnboarded: false,
+  });
+  await pressLabel('Restore from a backup');
+  await completeSignIn();
+  await screen.findByText('No backup found');
+  await createBackup(oldPhone);
+
+  await pressLabel('Try again');
+
+  expect(await screen.findByText(/Q-0001/)).toBeOnTheScreen();
+});

@@ -42,6 +42,12 @@ describe('mergeRecord', () => {
     });
   });
 
+  test('a published number replaces the unpublished number of a newer record', () => {
+    const local = buildQuote({ number: 'Q-0002', isNumberPublished: true, updatedAt: OLDER });
+
+    expect(mergeRecord('documents', local, buildQuote({ updatedAt: NEWER })).number).toBe('Q-0002');
+  });
+
   test('merging the same record again changes nothing', () => {
     fc.assert(
       fc.property(quote, quote, (local, remote) => {
