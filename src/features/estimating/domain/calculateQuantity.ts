@@ -64,8 +64,11 @@ function deriveSize(basis: SizeBasis, input: SizeInput): Big {
   switch (basis) {
     case 'wallArea':
       return calculateWallArea(measurements);
-    case 'upperWallArea':
-      return calculateUpperWallArea(measurements);
+    case 'upperWallArea': {
+      const upperWallArea = calculateUpperWallArea(measurements);
+      const wallArea = new Big(calculateSize('wallArea', input));
+      return upperWallArea.gt(wallArea) ? wallArea : upperWallArea;
+    }
     case 'buildingWallArea':
       return new Big(calculateSize('floorArea', input)).times(WALL_AREA_PER_FLOOR_AREA);
     case 'faceArea':

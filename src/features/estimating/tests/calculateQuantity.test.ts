@@ -13,6 +13,12 @@ const HOUSE = {
 };
 
 describe('calculateSize', () => {
+  test('the wall above 12 ft is no larger than a typed wall area', () => {
+    const input = { measurements: HOUSE, basisOverrides: { wallArea: 600 } };
+
+    expect(calculateSize('upperWallArea', input)).toBe(600);
+  });
+
   test.each([
     ['wallArea', 366],
     ['floorArea', 168],
