@@ -86,6 +86,38 @@ test('a filled quote', async ({ page, captureScreen }) => {
   await captureScreen('editor-clause');
 });
 
+test('the customer picker', async ({ page, captureScreen }) => {
+  await openEditor(page, buildQuote({ customerId: null }));
+  await page.getByText('Choose customer').click();
+  await captureScreen('editor-customer-picker');
+
+  await page.getByRole('textbox', { name: 'Search customers' }).fill('Priya Raman');
+  await captureScreen('editor-customer-no-match');
+
+  await pressFirstButton(page, 'New customer');
+  await captureScreen('editor-new-customer');
+});
+
+test('the clause picker and a line with coats', async ({ page, captureScreen }) => {
+  await openEditor(page, TWO_ROOM_QUOTE);
+  await pressFirstButton(page, /^Paint walls/);
+  await captureScreen('editor-line-coats');
+  await pressFirstButton(page, 'Close');
+
+  await pressFirstButton(page, 'Add from library');
+  await captureScreen('editor-clause-picker');
+});
+
+test("a sent quote whose customer's name was corrected", async ({ page, captureScreen }) => {
+  const customerSnapshot = { name: 'Dana Witfield', billingAddress: '' };
+  await openEditor(page, { ...TWO_ROOM_QUOTE, status: 'sent', customerSnapshot });
+  await captureScreen('editor-customer-corrected');
+
+  await pressFirstButton(page, 'Save');
+  await page.getByText('This quote was already sent').waitFor();
+  await captureScreen('editor-keep-status');
+});
+
 test('a refused save scrolls to the first error', async ({ page, captureScreen }) => {
   await openEditor(page, { ...TWO_ROOM_QUOTE, discount: 9000 });
 

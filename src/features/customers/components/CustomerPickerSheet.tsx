@@ -4,27 +4,35 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import type { Customer } from '../../../shared/domain/entities/customer';
 import { Button, EmptyState, QueryView, SearchField, Sheet, SheetList } from '../../../shared/ui';
-import { createCustomer } from '../domain/customerForm';
+import { useFormChange } from '../../../shared/ui/hooks/useFormChange';
+import { createCustomer, type CustomerFormValues } from '../domain/customerForm';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 import { useCustomerSearch } from '../hooks/useCustomerSearch';
 import { CustomerFields } from './CustomerFields';
 import { CustomerRow } from './CustomerRow';
 
 interface CustomerPickerSheetProps {
+  /** With these the sheet opens on the new-customer form. */
+  draftFields?: CustomerFormValues;
+  /** Receives the new-customer form's text, and `undefined` when that form is closed. */
+  onFieldsChange: (fields: CustomerFormValues | undefined) => void;
   onSelect: (customer: Customer) => void;
   onClose: () => void;
 }
 
 function NewCustomerSheet({
   customer,
+  draftFields,
+  onFieldsChange,
   onSelect,
   onClose,
 }: CustomerPickerSheetProps & { customer: Customer }): ReactElement {
-  const { control, isDirty, submit } = useCustomerForm(customer);
+  const { control, submit } = useCustomerForm(customer);
+  useFormChange(control, onFieldsChange);
   return (
     <Sheet
       title="New customer"
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={draftFields !== undefined}
       onClose={onClose}
       footer={<Button label="Add customer" onPress={() => submit(onSelect)} />}
     >
@@ -34,10 +42,18 @@ function NewCustomerSheet({
 }
 
 /** Picks a customer, or adds one whose name starts as the search text. */
-export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps): ReactElement {
+export function CustomerPickerSheet(props: CustomerPickerSheetProps): ReactElement {
+  const { draftFields, onFieldsChange, onSelect, onClose } = props;
   const [query, setQuery] = useState('');
-  const [newCustomer, setNewCustomer] = useState<Customer | null>(null);
+  const [newCustomer, setNewCustomer] = useState(
+    () => draftFields && { ...createCustomer(), ...draftFields },
+  );
   const { customersQuery, matches } = useCustomerSearch(query, false);
+
+  function closeNewCustomer(): void {
+    setNewCustomer(undefined);
+    onFieldsChange(undefined);
+  }
 
   return (
     <>
@@ -78,11 +94,7 @@ export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetPr
         }
       />
       {newCustomer && (
-        <NewCustomerSheet
-          customer={newCustomer}
-          onSelect={onSelect}
-          onClose={() => setNewCustomer(null)}
-        />
+        <NewCustomerSheet {...props} customer={newCustomer} onClose={closeNewCustomer} />
       )}
     </>
   );

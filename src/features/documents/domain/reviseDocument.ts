@@ -7,26 +7,37 @@ export function createCustomerSnapshot(customer: Customer | null): Document['cus
   return customer && { name: customer.name, billingAddress: customer.billingAddress };
 }
 
-/** Applies an edit. `customer` is the record of `content.customerId`. */
+/** Whether `customer` is the issued document's own, with another name or address than it prints. */
+export function isSnapshotOutdated(document: Document, customer: Customer | null): boolean {
+  return (
+    document.customerSnapshot !== null &&
+    customer?.id === document.customerId &&
+    !dequal(document.customerSnapshot, createCustomerSnapshot(customer))
+  );
+}
+
+/**
+ * Applies an edit. `customer` is the record of `content.customerId`. An issued document takes that
+ * customer's current name and address, which is a revision even when `content` is unchanged.
+ */
 export function reviseDocument(
   document: Document,
   content: DocumentContent,
   customer: Customer | null,
   now: Date,
 ): Document {
-  if (dequal(copyContent(document), content)) {
+  const isOutdated = isSnapshotOutdated(document, customer);
+  if (!isOutdated && dequal(copyContent(document), content)) {
     return document;
   }
   if (document.status === 'draft') {
     return { ...document, ...content, revisedAt: document.revisedAt && now.toISOString() };
   }
-  const hasSameCustomer = content.customerId === document.customerId;
+  const needsSnapshot = isOutdated || content.customerId !== document.customerId;
   return {
     ...document,
     ...content,
-    customerSnapshot: hasSameCustomer
-      ? document.customerSnapshot
-      : createCustomerSnapshot(customer),
+    customerSnapshot: needsSnapshot ? createCustomerSnapshot(customer) : document.customerSnapshot,
     revisedAt: now.toISOString(),
   };
 }

@@ -6,6 +6,7 @@ import type { RecordStore } from '../../../shared/infrastructure/store/RecordSto
 import { useDialog, useToast } from '../../../shared/ui';
 import type { UnsavedEdit } from '../domain/editor/unsavedEdit';
 import { listUnsavedEdits, writeUnsavedEdit } from '../infrastructure/unsavedEdits';
+import { useEditConfirmation } from './editor/useEditConfirmation';
 
 async function describeEdit(store: RecordStore, edit: UnsavedEdit): Promise<string> {
   const { fields, lists } = edit.values;
@@ -24,6 +25,7 @@ export function useEditorRecovery(): void {
   const dependencies = useDependencies();
   const navigation = useNavigation();
   const { choose } = useDialog();
+  const confirmEdit = useEditConfirmation();
   const { showError } = useToast();
 
   async function offerUnsavedEdits(): Promise<void> {
@@ -38,7 +40,8 @@ export function useEditorRecovery(): void {
         ],
         cancelLabel: 'Not now',
       });
-      if (choice === 'continue') {
+      const item = (await store.getDocumentIndex()).findItem(edit.documentId);
+      if (choice === 'continue' && (!item || (await confirmEdit(item)))) {
         navigation.navigate('DocumentEditor', { mode: 'recover' });
       }
       if (choice !== 'discard') {

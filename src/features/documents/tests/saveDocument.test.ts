@@ -143,3 +143,29 @@ describe('editing a sent invoice', () => {
     });
   });
 });
+
+test('a save is refused when the document has another updatedAt than expected', async () => {
+  const dependencies = await createTestDependencies({ documents: [buildQuote()] });
+  const request = { ...newQuote, id: 'quote-1', expectedUpdatedAt: '2027-01-01T00:00:00.000Z' };
+
+  await expect(saveDocument(dependencies, request)).rejects.toMatchObject({
+    userMessage: 'This quote just changed. Your changes are still here, so save again.',
+  });
+});
+
+test("saving a sent quote unchanged revises it with its customer's corrected details", async () => {
+  const customerSnapshot = { name: 'Dana Witfield', billingAddress: '9 Quarry Road' };
+  const quote = buildQuote({ status: 'sent', customerSnapshot });
+  const dependencies = await createTestDependencies({
+    customers: [buildCustomer()],
+    documents: [quote],
+  });
+  dependencies.clock.setNow('2027-03-12T09:00:00Z');
+
+  await saveDocument(dependencies, { id: 'quote-1', kind: 'quote', content: copyContent(quote) });
+
+  expect(await dependencies.store.getRecord('documents', 'quote-1')).toMatchObject({
+    customerSnapshot: { name: 'Dana Whitfield', billingAddress: '90 Quarry Road, Springfield' },
+    revisedAt: '2027-03-12T09:00:00.000Z',
+  });
+});

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { measureSection, type SectionWithLines } from '../domain/measureSection';
-import { MeasurementSheet } from './MeasurementSheet';
+import { MeasurementSheet, type MeasurementDraftProps } from './MeasurementSheet';
 
-interface MeasureAgainSheetProps {
+interface MeasureAgainSheetProps extends MeasurementDraftProps {
   /** A section that has a measurement, and its current lines. */
   value: SectionWithLines;
   currency: string;
@@ -13,19 +13,17 @@ interface MeasureAgainSheetProps {
 
 export function MeasureAgainSheet({
   value,
-  currency,
   onApply,
-  onClose,
+  ...sheetProps
 }: MeasureAgainSheetProps): ReactElement {
   return (
     <MeasurementSheet
+      {...sheetProps}
       title={value.section.name}
       subtitle="Prices and typed quantities stay"
       value={value}
-      currency={currency}
       getSubmitLabel={() => 'Update lines'}
       onSubmit={input => onApply(measureSection(value, input))}
-      onClose={onClose}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import type { Preset } from '../../../shared/domain/entities/preset';
 import type { Rates } from '../../../shared/domain/entities/rates';
+import type { NameChoice, PresetDraft } from '../../../shared/domain/measurement/measurementDraft';
 import { formatCount } from '../../../shared/domain/text';
 import {
   createEmptySection,
@@ -10,13 +11,16 @@ import {
 import type { SectionWithLines } from '../domain/measureSection';
 import { createUniqueName, suggestSectionNames } from '../domain/sectionNames';
 import { MeasurementSheet } from './MeasurementSheet';
-import { SectionNameChips, type NameChoice } from './SectionNameChips';
+import { SectionNameChips } from './SectionNameChips';
 
 interface MeasurePresetSheetProps {
   preset: Preset;
   rates: Rates;
   currency: string;
   existingSectionNames: string[];
+  /** The entries to start with. */
+  draft?: PresetDraft;
+  onDraftChange?: (changes: PresetDraft) => void;
   onAdd: (value: SectionWithLines) => void;
   onClose: () => void;
 }
@@ -30,14 +34,23 @@ export function MeasurePresetSheet({
   rates,
   currency,
   existingSectionNames,
+  draft,
+  onDraftChange,
   onAdd,
   onClose,
 }: MeasurePresetSheetProps): ReactElement {
   const emptySection = useMemo(() => createEmptySection({ preset, rates }), [preset, rates]);
   const suggestions = suggestSectionNames(preset, existingSectionNames);
-  const [choice, setChoice] = useState<NameChoice>({ name: suggestions[0] ?? '', isTyped: false });
+  const [choice, setChoice] = useState(
+    draft?.nameChoice ?? { name: suggestions[0] ?? '', isTyped: false },
+  );
   const name = choice.name.trim() || createUniqueName(preset.name, existingSectionNames);
   const hasRules = preset.items.some(item => item.quantityRule);
+
+  function changeName(nameChoice: NameChoice): void {
+    setChoice(nameChoice);
+    onDraftChange?.({ presetId: preset.id, nameChoice });
+  }
 
   return (
     <MeasurementSheet
@@ -45,6 +58,8 @@ export function MeasurePresetSheet({
       subtitle={hasRules ? 'The price follows the size' : 'Nothing to measure'}
       value={emptySection}
       currency={currency}
+      draftFields={draft?.fields}
+      onFieldsChange={fields => onDraftChange?.({ presetId: preset.id, fields })}
       getSubmitLabel={getAddLabel}
       onSubmit={input => onAdd(createMeasuredSection({ preset, rates, name, ...input }))}
       onSkip={
@@ -54,7 +69,7 @@ export function MeasurePresetSheet({
       }
       onClose={onClose}
     >
-      <SectionNameChips suggestions={suggestions} value={choice} onChange={setChoice} />
+      <SectionNameChips suggestions={suggestions} value={choice} onChange={changeName} />
     </MeasurementSheet>
   );
 }

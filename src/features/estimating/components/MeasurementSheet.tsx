@@ -1,17 +1,25 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement, ReactNode } from 'react';
 import type { MeasurementInput, Surface } from '../../../shared/domain/entities/measurement';
+import type { MeasurementFormValues } from '../../../shared/domain/measurement/measurementDraft';
 import { formatMoney } from '../../../shared/domain/money';
 import { calculateLineSum } from '../../../shared/domain/totals';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { Button, Notice, Sheet, useIsKeyboardVisible } from '../../../shared/ui';
+import { useFormChange } from '../../../shared/ui/hooks/useFormChange';
 import type { SectionWithLines } from '../domain/measureSection';
 import { useMeasurementForm } from '../hooks/useMeasurementForm';
 import { MeasurementFields } from './MeasurementFields';
 import { MeasurementSummary } from './MeasurementSummary';
 import { SurfaceChips } from './SurfaceChips';
 
-interface MeasurementSheetProps {
+export interface MeasurementDraftProps {
+  /** The fields to start with, as `onFieldsChange` last reported them. */
+  draftFields?: MeasurementFormValues;
+  onFieldsChange?: (fields: MeasurementFormValues) => void;
+}
+
+interface MeasurementSheetProps extends MeasurementDraftProps {
   title: string;
   subtitle: string;
   /** Its section must have a measurement. */
@@ -32,13 +40,16 @@ export function MeasurementSheet({
   getSubmitLabel,
   onSubmit,
   onSkip,
+  draftFields,
+  onFieldsChange,
   children,
   ...sheetProps
 }: MeasurementSheetProps): ReactElement {
   const { locale } = useDependencies();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const measurementForm = useMeasurementForm(value);
-  const { form, surfaces, preview } = measurementForm;
+  const measurementForm = useMeasurementForm(value, draftFields);
+  const { form, surfaces, isDirty, preview } = measurementForm;
+  useFormChange(form.control, onFieldsChange);
   const lines = preview && !preview.problem ? preview.lineItems : null;
   const submitLabel = lines
     ? `${getSubmitLabel(lines.length)} · ${formatMoney(calculateLineSum(lines, currency), currency, locale)}`
@@ -48,7 +59,7 @@ export function MeasurementSheet({
     <Sheet
       {...sheetProps}
       icon={Ruler}
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={isDirty}
       footer={
         <>
           {preview?.problem ? <Notice tone="error" message={preview.problem} /> : null}

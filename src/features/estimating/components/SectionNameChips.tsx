@@ -1,13 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import type { NameChoice } from '../../../shared/domain/measurement/measurementDraft';
 import { Chip, ChipRow, TextField } from '../../../shared/ui';
 
 const MAX_NAME_LENGTH = 120;
-
-export interface NameChoice {
-  name: string;
-  isTyped: boolean;
-}
 
 interface SectionNameChipsProps {
   suggestions: string[];

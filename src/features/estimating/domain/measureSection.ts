@@ -88,7 +88,7 @@ function copyLineEdits(item: MeasuredItem, lineItems: readonly LineItem[]): Meas
 
 /**
  * Applies `input` to a section's lines. Only quantities and coat counts change, and a manual
- * quantity does not. A line is left out while its quantity is 0 or its surface is off.
+ * line keeps both. A line is left out while its quantity is 0 or its surface is off.
  */
 export function measureSection(value: SectionWithLines, input: MeasurementInput): SectionWithLines {
   const measurement = getMeasurement(value.section);
@@ -103,8 +103,9 @@ export function measureSection(value: SectionWithLines, input: MeasurementInput)
       line.isQuantityManual || !item.quantityRule
         ? line.quantity
         : calculateItemQuantity(item, input, measurement.sqftPerGallon);
+    const coatCount = line.isQuantityManual ? line.coatCount : getCoatCount(item, input);
     return isItemIncluded(item, input.surfaces) && quantity > 0
-      ? { ...line, quantity, coatCount: getCoatCount(item, input) }
+      ? { ...line, quantity, coatCount }
       : [];
   });
 

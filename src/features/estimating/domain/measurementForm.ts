@@ -1,19 +1,21 @@
 import { z } from 'zod';
 import { formatDecimalInput, formatNumber } from '../../../shared/domain/decimal';
-import {
-  SIZE_BASES,
-  SURFACES,
-  type MeasurementInput,
-} from '../../../shared/domain/entities/measurement';
+import { SIZE_BASES, type MeasurementInput } from '../../../shared/domain/entities/measurement';
 import type { PresetCategory } from '../../../shared/domain/entities/presetCategory';
 import { createDecimalField, type DecimalFieldSchema } from '../../../shared/domain/formFields';
 import { MAX_QUANTITY } from '../../../shared/domain/limits';
 import {
   INCHES_PER_FOOT,
+  parseInches,
   parseLength,
   splitLength,
 } from '../../../shared/domain/measurement/lengths';
 import {
+  measurementFieldsSchema,
+  type MeasurementFormValues,
+} from '../../../shared/domain/measurement/measurementDraft';
+import {
+  COAT_LIMITS,
   COUNTS,
   DIMENSIONS,
   listRequiredInputs,
@@ -27,25 +29,13 @@ export const COUNT_LIMITS: Record<Count, { min: number; max: number }> = {
   doorCount: { min: 0, max: 500 },
   windowCount: { min: 0, max: 500 },
   workUnitCount: { min: 0, max: 5000 },
-  coatCount: { min: 1, max: 6 },
+  coatCount: COAT_LIMITS,
   gableCount: { min: 0, max: 20 },
 };
 
 const HOUSE_LIMITS = { lengthFeet: 300, widthFeet: 300, heightFeet: 60, gableRiseFeet: 40 };
 const SITE_LIMITS = { lengthFeet: 5000, widthFeet: 1000, heightFeet: 200, gableRiseFeet: 100 };
 const SITE_CATEGORIES: PresetCategory[] = ['commercialRepaint', 'decksAndFences', 'generalLabor'];
-
-const formValuesSchema = z.object({
-  surfaces: z.array(z.enum(SURFACES)),
-  feet: z.record(z.enum(DIMENSIONS), z.string()),
-  /** Added to `feet`, for a decimal pad, which has no foot mark. */
-  inches: z.record(z.enum(DIMENSIONS), z.string()),
-  counts: z.record(z.enum(COUNTS), z.string()),
-  /** Empty where the size follows from the dimensions. */
-  sizes: z.record(z.enum(SIZE_BASES), z.string()),
-});
-
-export type MeasurementFormValues = z.infer<typeof formValuesSchema>;
 
 function createRecord<Key extends string>(
   keys: readonly Key[],
@@ -82,6 +72,18 @@ function createFeetField(maxFeet: number, locale: string): DecimalFieldSchema {
     );
 }
 
+function createInchesField(locale: string): DecimalFieldSchema {
+  return z
+    .string()
+    .transform(text => (text.trim() === '' ? 0 : parseInches(text, locale)))
+    .pipe(
+      z
+        .number('Enter inches, like 6 or 6 1/2.')
+        .min(0, 'Enter 0 or more.')
+        .max(INCHES_PER_FOOT, `Enter ${INCHES_PER_FOOT} or less.`),
+    );
+}
+
 function createCountField(count: Count, locale: string): DecimalFieldSchema {
   const { min, max } = COUNT_LIMITS[count];
   return createDecimalField(locale, {
@@ -104,14 +106,9 @@ export function createMeasurementSchema(
     maxDecimals: 2,
     isZeroAllowed: true,
   });
-  const inchesField = createDecimalField(locale, {
-    max: INCHES_PER_FOOT,
-    maxDecimals: 3,
-    isZeroAllowed: true,
-    emptyValue: 0,
-  });
+  const inchesField = createInchesField(locale);
 
-  return formValuesSchema.transform((values, context) => {
+  return measurementFieldsSchema.transform((values, context) => {
     function readField(field: DecimalFieldSchema, text: string, path: string[]): number {
       const { data, error } = field.safeParse(text);
       error?.issues.forEach(({ message }) => context.addIssue({ code: 'custom', message, path }));

@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { dequal } from 'dequal';
 import { useMemo } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import type { LineItem } from '../../../shared/domain/entities/lineItem';
 import type { MeasurementInput, Surface } from '../../../shared/domain/entities/measurement';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import type { LabelContext } from '../../../shared/domain/measurement/labels';
-import {
-  createMeasurementSchema,
-  toMeasurementFormValues,
-  type MeasurementFormValues,
-} from '../domain/measurementForm';
+import type { MeasurementFormValues } from '../../../shared/domain/measurement/measurementDraft';
+import { createMeasurementSchema, toMeasurementFormValues } from '../domain/measurementForm';
 import {
   getMeasurement,
   listRemainingItems,
@@ -25,11 +23,16 @@ export interface MeasurementForm {
   form: UseFormReturn<MeasurementFormValues, unknown, MeasurementInput>;
   work: MeasuredWork & LabelContext;
   surfaces: Surface[];
+  isDirty: boolean;
   /** What the fields give at this moment, or `null` while one is invalid. */
   preview: { input: MeasurementInput; lineItems: LineItem[]; problem: string | null } | null;
 }
 
-export function useMeasurementForm(value: SectionWithLines): MeasurementForm {
+/** The form starts with `draftFields`, or without them with the section's own measurements. */
+export function useMeasurementForm(
+  value: SectionWithLines,
+  draftFields?: MeasurementFormValues,
+): MeasurementForm {
   const { locale } = useDependencies();
   const { input: initialInput, category, workUnitLabel } = getMeasurement(value.section);
   const work = useMemo(
@@ -40,18 +43,21 @@ export function useMeasurementForm(value: SectionWithLines): MeasurementForm {
     () => createMeasurementSchema(work, initialInput, locale),
     [work, initialInput, locale],
   );
+  const sectionFields = toMeasurementFormValues(initialInput, locale);
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(schema),
-    defaultValues: toMeasurementFormValues(initialInput, locale),
+    defaultValues: draftFields ?? sectionFields,
   });
-  const { data: input } = schema.safeParse(useWatch({ control: form.control }));
+  const fields = useWatch({ control: form.control });
+  const isDirty = !dequal(fields, sectionFields);
+  const { data: input } = schema.safeParse(fields);
   const surfaces = useWatch({ control: form.control, name: 'surfaces' });
 
   if (!input) {
-    return { form, work, surfaces, preview: null };
+    return { form, work, surfaces, isDirty, preview: null };
   }
   const { lineItems } = measureSection(value, input);
   const problem = findMeasurementProblem(work, input, lineItems);
-  return { form, work, surfaces, preview: { input, lineItems, problem } };
+  return { form, work, surfaces, isDirty, preview: { input, lineItems, problem } };
 }

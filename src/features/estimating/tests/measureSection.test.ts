@@ -48,11 +48,21 @@ function listDescriptions({ lineItems }: SectionWithLines) {
 describe('a new section', () => {
   test('has a priced line for each item of the chosen surfaces', () => {
     expect(createRoom().lineItems).toMatchObject([
-      { description: 'Protect, set up and clean up', quantity: 1, unitPrice: 50, coatCount: null },
+      {
+        description: 'Cover floors and furniture, and clean up after',
+        quantity: 1,
+        unitPrice: 50,
+        coatCount: null,
+      },
       { description: 'Patch and sand walls', quantity: 1.25, unitPrice: 50, coatCount: null },
       { description: 'Paint walls', quantity: 5, unitPrice: 55, coatCount: 2 },
       { description: 'Wall paint', quantity: 2.25, unitPrice: 50, coatCount: null },
-      { description: 'Tape, plastic and filler', quantity: 1, unitPrice: 25, coatCount: null },
+      {
+        description: 'Masking tape, plastic sheeting and filler',
+        quantity: 1,
+        unitPrice: 25,
+        coatCount: null,
+      },
     ]);
   });
 
@@ -99,6 +109,12 @@ describe('measuring again', () => {
     expect(findLine(measureRoom(edited, { doorCount: 40 }), 'Paint walls')?.quantity).toBe(9);
   });
 
+  test('keeps the coat count of a manual quantity', () => {
+    const edited = editLine(createRoom(), 'Paint walls', { quantity: 9, isQuantityManual: true });
+
+    expect(findLine(measureRoom(edited, { coatCount: 3 }), 'Paint walls')?.coatCount).toBe(2);
+  });
+
   test('keeps the order, and lines added by hand', () => {
     const { section, lineItems } = createRoom();
     const reordered = [buildLineItem({ description: 'Closet' }), ...lineItems].reverse();
@@ -106,11 +122,11 @@ describe('measuring again', () => {
     const room = measureRoom({ section, lineItems: reordered }, { lengthFeet: 20 });
 
     expect(listDescriptions(room)).toEqual([
-      'Tape, plastic and filler',
+      'Masking tape, plastic sheeting and filler',
       'Wall paint',
       'Paint walls',
       'Patch and sand walls',
-      'Protect, set up and clean up',
+      'Cover floors and furniture, and clean up after',
       'Closet',
     ]);
   });
@@ -135,13 +151,13 @@ describe('measuring again', () => {
 
   test("adds a surface's lines in the preset's order", () => {
     expect(listDescriptions(measureRoom(createRoom(), {}, ['walls', 'ceiling']))).toEqual([
-      'Protect, set up and clean up',
+      'Cover floors and furniture, and clean up after',
       'Patch and sand walls',
       'Paint ceiling',
       'Paint walls',
       'Ceiling paint',
       'Wall paint',
-      'Tape, plastic and filler',
+      'Masking tape, plastic sheeting and filler',
     ]);
   });
 
@@ -150,8 +166,8 @@ describe('measuring again', () => {
 
     const withDoor = measureRoom(withoutDoor, { doorCount: 1 }, ['doors']);
 
-    expect(findLine(withoutDoor, 'Paint doors and frames')).toBeUndefined();
-    expect(findLine(withDoor, 'Paint doors and frames')?.quantity).toBe(1.5);
+    expect(findLine(withoutDoor, 'Paint room side of doors and frames')).toBeUndefined();
+    expect(findLine(withDoor, 'Paint room side of doors and frames')?.quantity).toBe(1.5);
   });
 
   test('returns the edits of a line with a surface that was switched off', () => {

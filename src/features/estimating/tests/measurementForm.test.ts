@@ -1,10 +1,7 @@
 import type { Surface } from '../../../shared/domain/entities/measurement';
 import { getBuiltInPreset } from '../../presets/domain/builtInPresets';
-import {
-  createMeasurementSchema,
-  toMeasurementFormValues,
-  type MeasurementFormValues,
-} from '../domain/measurementForm';
+import { createMeasurementSchema, toMeasurementFormValues } from '../domain/measurementForm';
+import type { MeasurementFormValues } from '../../../shared/domain/measurement/measurementDraft';
 import { listRequiredInputs } from '../../../shared/domain/measurement/requiredInputs';
 import { findMeasurementProblem } from '../domain/summarizeMeasurement';
 import { BEDROOM } from './fixtures';
@@ -53,6 +50,18 @@ test('inches are added to feet', () => {
   expect(parseFields({ inches: { lengthFeet: '6' } }).data?.measurements.lengthFeet).toBe(14.5);
 });
 
+test.each([
+  ['6"', 14.5],
+  ['6 in', 14.5],
+  ['1 1/2', 14.125],
+  ['1½”', 14.125],
+  ['3/4', 14.0625],
+])('the inches %s make the length %d feet', (text, expected) => {
+  const { data } = parseFields({ inches: { lengthFeet: text } });
+
+  expect(data?.measurements.lengthFeet).toBe(expected);
+});
+
 test('a stored length opens as feet and inches', () => {
   const measurements = { ...BEDROOM, lengthFeet: 12 + 4 / 12 };
 
@@ -69,6 +78,7 @@ test.each<[TypedFields, string, string]>([
   [{ feet: { heightFeet: '96' } }, 'feet.heightFeet', 'Enter 60 ft or less.'],
   [{ feet: { widthFeet: 'wide' } }, 'feet.widthFeet', `Enter feet, like 12.5 or 12'6".`],
   [{ inches: { widthFeet: '18' } }, 'inches.widthFeet', 'Enter 12 or less.'],
+  [{ inches: { widthFeet: "6'" } }, 'inches.widthFeet', 'Enter inches, like 6 or 6 1/2.'],
   [{ counts: { doorCount: '1.5' } }, 'counts.doorCount', 'Enter a whole number.'],
   [{ counts: { coatCount: '0' } }, 'counts.coatCount', 'Enter more than 0.'],
   [{ sizes: { wallArea: '-5' } }, 'sizes.wallArea', 'Enter 0 or more.'],

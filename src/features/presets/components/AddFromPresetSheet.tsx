@@ -2,7 +2,7 @@ import PaintRoller from 'lucide-react-native/icons/paint-roller';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import type { TermsSnapshot } from '../../../shared/domain/entities/clause';
-import type { Preset } from '../../../shared/domain/entities/preset';
+import type { PresetDraft } from '../../../shared/domain/measurement/measurementDraft';
 import { createSearchMatcher, normalizeSearchText } from '../../../shared/domain/text';
 import { EmptyState, QueryView, SearchField, SheetList } from '../../../shared/ui';
 import { MeasurePresetSheet, type SectionWithLines } from '../../estimating';
@@ -14,6 +14,9 @@ import { PresetRow } from './PresetRow';
 interface AddFromPresetSheetProps {
   currency: string;
   existingSectionNames: string[];
+  /** The entries to start with. With a `presetId` the sheet opens on that preset. */
+  draft?: PresetDraft;
+  onDraftChange?: (changes: PresetDraft) => void;
   /** `terms` are all of the preset's live clauses, also those that the document already has. */
   onAdd: (added: SectionWithLines & { terms: TermsSnapshot[] }) => void;
   onClose: () => void;
@@ -23,13 +26,16 @@ interface AddFromPresetSheetProps {
 export function AddFromPresetSheet({
   currency,
   existingSectionNames,
+  draft,
+  onDraftChange,
   onAdd,
   onClose,
 }: AddFromPresetSheetProps): ReactElement {
   const libraryQuery = usePresetLibrary();
   const library = libraryQuery.data;
   const [searchText, setSearchText] = useState('');
-  const [pickedPreset, setPickedPreset] = useState<Preset | null>(null);
+  const [pickedPresetId, setPickedPresetId] = useState(draft?.presetId);
+  const pickedPreset = library?.presets.find(({ id }) => id === pickedPresetId);
 
   if (library && pickedPreset) {
     const terms = listPresetClauses(pickedPreset, library.clauses).map(({ id, title, body }) => ({
@@ -43,6 +49,8 @@ export function AddFromPresetSheet({
         rates={library.rates}
         currency={currency}
         existingSectionNames={existingSectionNames}
+        draft={draft?.presetId === pickedPreset.id ? draft : undefined}
+        onDraftChange={onDraftChange}
         onAdd={value => onAdd({ ...value, terms })}
         onClose={onClose}
       />
@@ -66,7 +74,7 @@ export function AddFromPresetSheet({
           <PresetRow
             preset={preset}
             library={{ ...library, currency }}
-            onPress={() => setPickedPreset(preset)}
+            onPress={() => setPickedPresetId(preset.id)}
           />
         )
       }

@@ -7,6 +7,8 @@ const FOOT_MARK = String.raw` ?(?:'|ft\.?|feet|foot)`;
 const INCH_MARK = String.raw` ?(?:"|''|in\.?|inch(?:es)?)`;
 const FEET_ONLY = new RegExp(`^${AMOUNT}(?:${FOOT_MARK})?$`);
 const INCHES_ONLY = new RegExp(`^${AMOUNT}${INCH_MARK}$`);
+const INCH_SUFFIX = new RegExp(`${INCH_MARK}$`);
+const AMOUNT_ONLY = new RegExp(`^${AMOUNT}$`);
 const FEET_AND_INCHES = new RegExp(
   `^${AMOUNT}(?:${FOOT_MARK}[ ,-]*|[ -]+)${AMOUNT}(?:${INCH_MARK})?$`,
 );
@@ -50,6 +52,16 @@ export function parseLength(text: string, locale: string): number | null {
   const decimal = normalizedText.includes("'") ? null : parseDecimal(normalizedText, locale);
   const feet = decimal ?? parseMarkedLength(normalizedText, locale);
   return Number.isFinite(feet) ? feet : null;
+}
+
+/** Returns inches from text such as `6`, `6"`, `6 1/2 in` or `3/4`. */
+export function parseInches(text: string, locale: string): number | null {
+  const amountText = normalizeLengthText(text)
+    .replace(INCH_SUFFIX, '')
+    .replace(/^\d+\//, '0 $&');
+  const inches =
+    parseDecimal(amountText, locale) ?? parseAmount(AMOUNT_ONLY.exec(amountText)?.[1], locale);
+  return Number.isFinite(inches) ? inches : null;
 }
 
 /** `inches` is rounded to two decimals. */

@@ -13,6 +13,7 @@ import type { PresetCategory } from '../entities/presetCategory';
 
 export const DIMENSIONS = ['lengthFeet', 'widthFeet', 'heightFeet', 'gableRiseFeet'] as const;
 export const COUNTS = [...COUNT_BASES, 'coatCount', 'gableCount'] as const;
+export const COAT_LIMITS = { min: 1, max: 6 };
 
 export type Dimension = (typeof DIMENSIONS)[number];
 export type Count = (typeof COUNTS)[number];

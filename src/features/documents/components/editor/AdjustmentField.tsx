@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import type { AdjustmentType } from '../../../../shared/domain/entities/document';
 import { getCurrencySymbol } from '../../../../shared/domain/money';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { DecimalField, SegmentedControl } from '../../../../shared/ui';
-import { inferAdjustmentType } from '../../domain/editor/dependentFields';
+import { inferAdjustmentType, removeUnitSign } from '../../domain/editor/dependentFields';
 import type { EditorForm } from '../../hooks/editor/useEditorState';
 
 const TYPE_FIELD_NAMES = { discount: 'discountType', depositRequested: 'depositType' } as const;
@@ -33,6 +34,11 @@ export function AdjustmentField(props: AdjustmentFieldProps): ReactElement {
     field.onChange(text);
   }
 
+  function changeType(type: AdjustmentType): void {
+    form.setValue(name, removeUnitSign(field.value, locale));
+    typeField.onChange(type);
+  }
+
   return (
     <DecimalField
       ref={field.ref}
@@ -52,7 +58,7 @@ export function AdjustmentField(props: AdjustmentFieldProps): ReactElement {
               { value: 'percent', label: '%' },
             ]}
             value={typeField.value}
-            onChange={typeField.onChange}
+            onChange={changeType}
           />
         </View>
       }

@@ -11,7 +11,7 @@ import {
 } from '../../../../shared/ui';
 import { useEditorCommands } from '../../hooks/editor/useEditorCommands';
 import { useEditorSave } from '../../hooks/editor/useEditorSave';
-import { useSavedItem } from '../../hooks/editor/useEditorSession';
+import { useIsCustomerOutdated, useSavedItem } from '../../hooks/editor/useEditorSession';
 import { useEditorState } from '../../hooks/editor/useEditorState';
 import { useErrorFocus } from '../../hooks/editor/useErrorFocus';
 import { useLineActions } from '../../hooks/editor/useLineActions';
@@ -34,6 +34,7 @@ export function DocumentEditor({ session }: { session: EditorSession }): ReactEl
   const { form, values, setSheet } = state;
   const { fields, lists } = values;
   const savedItem = useSavedItem(session);
+  const isCustomerOutdated = useIsCustomerOutdated(documentId, fields.customerId);
   const title = savedItem ? `${getDocumentTitle(savedItem)} ${savedItem.number}` : `New ${kind}`;
   const { totals, taxRate, contentErrors } = useRunningTotals(values, savedItem);
   const mountLimit = useMountLimit(lists.lineItems.length);
@@ -42,6 +43,7 @@ export function DocumentEditor({ session }: { session: EditorSession }): ReactEl
     session,
     state,
     savedItem,
+    isCustomerOutdated,
     contentErrors,
     focusError,
   });
@@ -71,6 +73,11 @@ export function DocumentEditor({ session }: { session: EditorSession }): ReactEl
       {session.recoveredEdit && state.isDirty && (
         <Notice message="Your unsaved changes are back. Save to keep them." />
       )}
+      {isCustomerOutdated && (
+        <Notice
+          message={`The customer's name or billing address changed after this ${kind} was sent. Saving puts the new details on it.`}
+        />
+      )}
       {state.hasAutosaveFailed && (
         <Notice
           tone="warning"
@@ -80,6 +87,7 @@ export function DocumentEditor({ session }: { session: EditorSession }): ReactEl
       <JobCard
         form={form}
         kind={kind}
+        setSheet={setSheet}
         customerError={missingContentErrors.customerId}
         endDateError={contentErrors.dueDate ?? contentErrors.validUntil}
       />

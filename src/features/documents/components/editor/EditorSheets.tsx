@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Rates } from '../../../../shared/domain/entities/rates';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
+import { CustomerPickerSheet } from '../../../customers';
 import { MeasureAgainSheet } from '../../../estimating';
 import { AddFromPresetSheet, SaveAsPresetSheet } from '../../../presets';
 import { ClausePickerSheet } from '../../../terms';
@@ -52,6 +53,15 @@ export function EditorSheets({ state, rates }: EditorSheetsProps): ReactElement 
           onClose={closeSheet}
         />
       );
+    case 'customerPicker':
+      return (
+        <CustomerPickerSheet
+          draftFields={sheet.fields}
+          onFieldsChange={fields => setSheet(current => current && { ...sheet, fields })}
+          onSelect={actions.selectCustomer}
+          onClose={closeSheet}
+        />
+      );
     case 'clausePicker':
       return (
         <ClausePickerSheet
@@ -65,6 +75,8 @@ export function EditorSheets({ state, rates }: EditorSheetsProps): ReactElement 
         <AddFromPresetSheet
           currency={currency}
           existingSectionNames={lists.sections.map(section => section.name)}
+          draft={sheet}
+          onDraftChange={changes => setSheet(current => current && { ...sheet, ...changes })}
           onAdd={actions.addPreset}
           onClose={closeSheet}
         />
@@ -81,6 +93,8 @@ export function EditorSheets({ state, rates }: EditorSheetsProps): ReactElement 
         <MeasureAgainSheet
           value={sheet.group}
           currency={currency}
+          draftFields={sheet.fields}
+          onFieldsChange={fields => setSheet(current => current && { ...sheet, fields })}
           onApply={actions.replaceSection}
           onClose={closeSheet}
         />

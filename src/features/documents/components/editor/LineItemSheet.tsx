@@ -1,9 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { LINE_KINDS, UNITS, type LineKind } from '../../../../shared/domain/entities/lineItem';
 import type { Rates } from '../../../../shared/domain/entities/rates';
 import { createQuantityField, createUnitPriceField } from '../../../../shared/domain/formFields';
 import { LINE_KIND_LABELS, UNIT_LABELS } from '../../../../shared/domain/lineItems';
+import { COAT_LIMITS } from '../../../../shared/domain/measurement/requiredInputs';
 import { formatMoney, getCurrencySymbol } from '../../../../shared/domain/money';
 import { calculateLineTotal } from '../../../../shared/domain/totals';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
@@ -17,6 +19,7 @@ import {
   IconButton,
   SegmentedControl,
   Sheet,
+  StepperField,
 } from '../../../../shared/ui';
 import type { EditorLists } from '../../domain/editor/editorValues';
 import {
@@ -124,6 +127,23 @@ export function LineItemSheet(props: LineItemSheetProps): ReactElement {
           prefix={getCurrencySymbol(currency, locale)}
         />
       </Columns>
+      {fields.coatCount !== null && (
+        <Controller
+          control={control}
+          name="coatCount"
+          render={({ field: { value, onChange, ref }, fieldState }) => (
+            <StepperField
+              {...COAT_LIMITS}
+              ref={ref}
+              label="Coats"
+              hint="The customer sees this. Change the quantity to match."
+              value={value ?? ''}
+              onChange={onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      )}
       {lists.sections.length > 0 && (
         <FormSelectField
           control={control}

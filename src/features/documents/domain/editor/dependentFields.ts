@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   type CalendarDate,
 } from '../../../../shared/domain/calendarDate';
+import { formatDecimalInput, parseDecimal } from '../../../../shared/domain/decimal';
 import type { Customer } from '../../../../shared/domain/entities/customer';
 import type { AdjustmentType, DocumentKind } from '../../../../shared/domain/entities/document';
 import { createDefaultDates } from '../createDocument';
@@ -47,4 +48,10 @@ export function inferAdjustmentType(
     return 'percent';
   }
   return text.includes(currencySymbol) ? 'amount' : currentType;
+}
+
+/** Returns the number in `text` without its percent or currency sign. Invalid text is unchanged. */
+export function removeUnitSign(text: string, locale: string): string {
+  const value = parseDecimal(text, locale);
+  return value === null ? text : formatDecimalInput(value, locale);
 }

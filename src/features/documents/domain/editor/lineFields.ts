@@ -7,10 +7,12 @@ import {
 } from '../../../../shared/domain/entities/lineItem';
 import type { Rates } from '../../../../shared/domain/entities/rates';
 import {
+  createDecimalField,
   createQuantityField,
   createUnitPriceField,
   textField,
 } from '../../../../shared/domain/formFields';
+import { COAT_LIMITS } from '../../../../shared/domain/measurement/requiredInputs';
 import { NO_PAINT } from './paintDetails';
 
 /** The `sectionId` field of a line that has no section. */
@@ -22,6 +24,8 @@ export const lineFieldsSchema = lineItemSchema
     sectionId: z.string(),
     quantity: z.string(),
     unitPrice: z.string(),
+    /** `null` on a line that prints no coat count. */
+    coatCount: z.string().nullable().default(null),
     product: z.string(),
     color: z.string(),
     sheen: z.string(),
@@ -31,8 +35,9 @@ export const lineFieldsSchema = lineItemSchema
 /** The fields of the line item sheet, with numbers as typed. */
 export type LineFields = z.infer<typeof lineFieldsSchema>;
 
-export type ParsedLineFields = Omit<LineFields, 'quantity' | 'unitPrice'> &
-  Pick<LineItem, 'quantity' | 'unitPrice'>;
+type NumberFieldName = 'quantity' | 'unitPrice' | 'coatCount';
+
+export type ParsedLineFields = Omit<LineFields, NumberFieldName> & Pick<LineItem, NumberFieldName>;
 
 type LinePricing = Pick<LineFields, 'unit' | 'unitPrice'>;
 
@@ -41,6 +46,11 @@ export function createLineSchema(locale: string): z.ZodType<ParsedLineFields, Li
     description: textField.min(1, 'Say what this line is for.'),
     quantity: createQuantityField(locale),
     unitPrice: createUnitPriceField(locale),
+    coatCount: createDecimalField(locale, {
+      max: COAT_LIMITS.max,
+      maxDecimals: 0,
+      isZeroAllowed: false,
+    }).nullable(),
     product: textField,
     color: textField,
   });
@@ -87,6 +97,7 @@ export function createNewLineFields(
     kind: 'labor',
     description: '',
     quantity: '1',
+    coatCount: null,
     taxable: true,
     sectionId: sectionId ?? NO_SECTION,
     shouldCopyPaint: false,
@@ -99,6 +110,7 @@ export function createLineFields(line: LineItem, locale: string): LineFields {
     sectionId: line.sectionId ?? NO_SECTION,
     quantity: formatDecimalInput(line.quantity, locale),
     unitPrice: formatDecimalInput(line.unitPrice, locale),
+    coatCount: line.coatCount === null ? null : String(line.coatCount),
     shouldCopyPaint: false,
   });
 }
@@ -115,12 +127,12 @@ export function createLineItem(
     ...(fields.kind !== 'paint' && NO_PAINT),
     id,
     sectionId: fields.sectionId === NO_SECTION ? null : fields.sectionId,
-    coatCount: original?.coatCount ?? null,
     measuredItemId: original?.measuredItemId ?? null,
     isQuantityManual:
       isMeasured &&
       (original.isQuantityManual ||
         original.quantity !== fields.quantity ||
+        original.coatCount !== fields.coatCount ||
         original.unit !== fields.unit),
   };
 }

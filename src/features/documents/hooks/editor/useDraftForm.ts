@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { useFormChange } from '../../../../shared/ui/hooks/useFormChange';
 
 /** A sheet's form. It reports each change, so that the editor can autosave half-typed text. */
 export function useDraftForm<Fields extends FieldValues, Parsed>(
@@ -10,17 +10,6 @@ export function useDraftForm<Fields extends FieldValues, Parsed>(
   onChange: (fields: Fields) => void,
 ): UseFormReturn<Fields, unknown, Parsed> {
   const form = useForm<Fields, unknown, Parsed>({ defaultValues, resolver: zodResolver(schema) });
-  const { subscribe } = form;
-  const handleChange = useEffectEvent(onChange);
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => handleChange({ ...values }),
-      }),
-    [subscribe],
-  );
-
+  useFormChange(form.control, onChange);
   return form;
 }

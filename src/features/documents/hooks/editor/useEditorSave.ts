@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { DocumentListItem } from '../../../../shared/domain/documentStatus';
+import { formatMoney } from '../../../../shared/domain/money';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { useDialog, useToast } from '../../../../shared/ui';
 import { useDocumentAllowance } from '../../../subscription';
@@ -14,6 +15,7 @@ interface EditorSaveOptions {
   session: EditorSession;
   state: EditorState;
   savedItem: DocumentListItem | null;
+  isCustomerOutdated: boolean;
   contentErrors: ContentErrors;
   focusError: (name: ErrorFieldName) => void;
 }
@@ -26,10 +28,10 @@ interface EditorSave {
 }
 
 export function useEditorSave(options: EditorSaveOptions): EditorSave {
-  const { session, state, savedItem, contentErrors, focusError } = options;
+  const { session, state, savedItem, isCustomerOutdated, contentErrors, focusError } = options;
   const { form, values } = state;
   const dependencies = useDependencies();
-  const { choose } = useDialog();
+  const { choose, confirm } = useDialog();
   const { showError } = useToast();
   const requestAllowance = useDocumentAllowance();
   const [isMissingContentShown, setIsMissingContentShown] = useState(false);
@@ -49,8 +51,23 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
     return name !== undefined;
   }
 
+  /** Asks when the saved document is no longer the version that the edit started from. */
+  async function confirmReplacement(): Promise<boolean> {
+    if (!savedItem || savedItem.updatedAt === state.baseUpdatedAt) {
+      return true;
+    }
+    const total = formatMoney(savedItem.total, savedItem.currency, dependencies.locale);
+    return confirm({
+      title: `Replace the newer ${session.kind}?`,
+      message: `${savedItem.number} changed after you started this edit, and its saved total is ${total}. Saving replaces that version with what you see here.`,
+      confirmLabel: 'Replace',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+  }
+
   async function chooseStatus(): Promise<'keep' | 'revert' | null> {
-    if (savedItem?.status !== 'sent' || !state.isDirty) {
+    if (savedItem?.status !== 'sent' || !(state.isDirty || isCustomerOutdated)) {
       return 'keep';
     }
     return choose({
@@ -66,7 +83,7 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
   async function validateAndSave(mustBeComplete: boolean): Promise<boolean> {
     await form.trigger();
     const content = parseEditorValues(values, dependencies.locale);
-    if (revealFirstError(mustBeComplete) || !content) {
+    if (revealFirstError(mustBeComplete) || !content || !(await confirmReplacement())) {
       return false;
     }
     const statusChoice = await chooseStatus();
@@ -82,8 +99,10 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
       kind: session.kind,
       content,
       shouldRevertToDraft: statusChoice === 'revert',
+      expectedUpdatedAt: savedItem?.updatedAt,
     });
-    state.setBaseline(values);
+    const { updatedAt } = await dependencies.store.getRecord('documents', session.documentId);
+    state.setBaseline({ values, updatedAt });
     await state.clearAutosave();
     return true;
   }

@@ -4,6 +4,7 @@ import type { DocumentListItem } from '../../../../shared/domain/documentStatus'
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { queryKeys } from '../../../../shared/infrastructure/query/queryKeys';
 import type { DocumentEditorParams } from '../../../../shared/ui/routes';
+import { isSnapshotOutdated } from '../../domain/reviseDocument';
 import { loadEditorSession, type EditorSession } from '../../infrastructure/loadEditorSession';
 
 /** Loads once per editor: later store writes change neither the id nor the initial values. */
@@ -24,4 +25,18 @@ export function useSavedItem({ documentId, savedItem }: EditorSession): Document
     queryFn: async () => (await store.getDocumentIndex()).findItem(documentId),
     initialData: savedItem,
   }).data;
+}
+
+/** Whether saving would replace the name or address that the document prints for `customerId`. */
+export function useIsCustomerOutdated(documentId: string, customerId: string | null): boolean {
+  const { store } = useDependencies();
+  const { data: outdatedCustomerId } = useQuery({
+    queryKey: queryKeys.documentView('outdatedCustomerId', documentId),
+    queryFn: async () => {
+      const document = await store.findRecord('documents', documentId);
+      const customer = await store.findRecord('customers', document?.customerId ?? '');
+      return document && isSnapshotOutdated(document, customer) ? document.customerId : null;
+    },
+  });
+  return customerId !== null && customerId === outdatedCustomerId;
 }

@@ -19,8 +19,8 @@ export type EditorForm = UseFormReturn<EditorFields, unknown, ParsedFields>;
 
 export type EditorSheet =
   | SheetDraft
-  | { type: 'addFromPreset' | 'saveAsPreset' | 'clausePicker' }
-  | { type: 'renameSection' | 'measureSection'; group: SectionGroup };
+  | { type: 'saveAsPreset' | 'clausePicker' }
+  | { type: 'renameSection'; group: SectionGroup };
 
 export interface EditorState {
   form: EditorForm;
@@ -30,12 +30,24 @@ export interface EditorState {
   setSheet: Dispatch<SetStateAction<EditorSheet | null>>;
   isDirty: boolean;
   hasAutosaveFailed: boolean;
-  setBaseline: (values: EditorValues) => void;
+  /** The `updatedAt` of the saved document that the edit started from, or `null` without one. */
+  baseUpdatedAt: string | null;
+  setBaseline: (baseline: { values: EditorValues; updatedAt: string | null }) => void;
   clearAutosave: () => Promise<void>;
 }
 
 function findDirtyDraft(sheet: EditorSheet | null): SheetDraft | null {
-  return sheet && 'fields' in sheet && isDraftDirty(sheet) ? sheet : null;
+  if (!sheet) {
+    return null;
+  }
+  switch (sheet.type) {
+    case 'saveAsPreset':
+    case 'clausePicker':
+    case 'renameSection':
+      return null;
+    default:
+      return isDraftDirty(sheet) ? sheet : null;
+  }
 }
 
 /** The lists stay outside the form, which deep-copies its values and would render every line. */
@@ -43,7 +55,11 @@ export function useEditorState(session: EditorSession): EditorState {
   const { documentId, kind, recoveredEdit } = session;
   const { locale } = useDependencies();
   const initialValues = recoveredEdit?.values ?? session.baseline;
-  const [baseline, setBaseline] = useState(session.baseline);
+  const [baseline, setBaseline] = useState({
+    values: session.baseline,
+    updatedAt: recoveredEdit ? recoveredEdit.baseUpdatedAt : (session.savedItem?.updatedAt ?? null),
+  });
+  const baseUpdatedAt = baseline.updatedAt;
   const [lists, setLists] = useState(initialValues.lists);
   const [sheet, setSheet] = useState<EditorSheet | null>(recoveredEdit?.sheetDraft ?? null);
   const form = useForm<EditorFields, unknown, ParsedFields>({
@@ -65,11 +81,11 @@ export function useEditorState(session: EditorSession): EditorState {
     trigger();
   }, [trigger, currency, discountType, depositType]);
 
-  const isDirty = useMemo(() => !dequal(values, baseline), [values, baseline]);
+  const isDirty = useMemo(() => !dequal(values, baseline.values), [values, baseline]);
   const sheetDraft = findDirtyDraft(sheet);
   const unsavedEdit = useMemo(
-    () => (isDirty || sheetDraft ? { documentId, kind, values, sheetDraft } : null),
-    [documentId, kind, values, isDirty, sheetDraft],
+    () => (isDirty || sheetDraft ? { documentId, kind, baseUpdatedAt, values, sheetDraft } : null),
+    [documentId, kind, baseUpdatedAt, values, isDirty, sheetDraft],
   );
   const { hasFailed, clearAutosave } = useAutosave(documentId, unsavedEdit);
 
@@ -81,6 +97,7 @@ export function useEditorState(session: EditorSession): EditorState {
     setSheet,
     isDirty,
     hasAutosaveFailed: hasFailed,
+    baseUpdatedAt,
     setBaseline,
     clearAutosave,
   };

@@ -1,8 +1,10 @@
 import type { TermsClause, TermsSnapshot } from '../../../../shared/domain/entities/clause';
+import type { Customer } from '../../../../shared/domain/entities/customer';
 import { formatPaintDetails } from '../../../../shared/domain/lineItems';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { useLiveRecords } from '../../../../shared/infrastructure/query/storeQueries';
 import { useToast } from '../../../../shared/ui';
+import { resolveServiceAddress } from '../../domain/editor/dependentFields';
 import type { EditorLists } from '../../domain/editor/editorValues';
 import { removeLine, restoreLine, saveLine } from '../../domain/editor/lineEdits';
 import type { ParsedLineFields } from '../../domain/editor/lineFields';
@@ -20,6 +22,7 @@ import type { EditorState } from './useEditorState';
 type ListsEdit = (lists: EditorLists) => EditorLists;
 
 interface SheetActions {
+  selectCustomer: (customer: Customer) => void;
   submitLine: (lineId: string, fields: ParsedLineFields) => void;
   deleteLine: (lineId: string) => void;
   addPreset: (added: SectionGroup & { terms: TermsSnapshot[] }) => void;
@@ -33,11 +36,12 @@ function createTermsEdit(editTerms: (terms: TermsSnapshot[]) => TermsSnapshot[])
   return lists => ({ ...lists, terms: editTerms(lists.terms) });
 }
 
-/** Each action applies a sheet's result to the lists and closes the sheet. */
-export function useSheetActions({ values, setLists, setSheet }: EditorState): SheetActions {
+/** Each action applies a sheet's result and closes the sheet. */
+export function useSheetActions({ form, values, setLists, setSheet }: EditorState): SheetActions {
   const { store } = useDependencies();
   const { showToast, showError } = useToast();
   const { data: library = [] } = useLiveRecords('clauses');
+  const { data: customers = [] } = useLiveRecords('customers');
 
   function applyEdit(edit: ListsEdit): void {
     setLists(edit);
@@ -49,6 +53,16 @@ export function useSheetActions({ values, setLists, setSheet }: EditorState): Sh
   }
 
   return {
+    selectCustomer(customer) {
+      const { customerId, serviceAddress } = values.fields;
+      const previousCustomer = customers.find(({ id }) => id === customerId) ?? null;
+      form.setValue(
+        'serviceAddress',
+        resolveServiceAddress(serviceAddress, previousCustomer, customer),
+      );
+      form.setValue('customerId', customer.id);
+      setSheet(null);
+    },
     submitLine(lineId, fields) {
       applyEdit(lists => saveLine(lists, lineId, fields));
       if (fields.kind === 'paint' && formatPaintDetails(fields) !== '') {

@@ -168,3 +168,13 @@ test('measuring again updates the section and keeps a typed quantity', async () 
   expect(await screen.findByText('20 × 12 × 8 ft')).toBeOnTheScreen();
   expect(screen.getByText('7 gal × $50.00')).toBeOnTheScreen();
 });
+
+test('the line sheet changes the coat count', async () => {
+  await renderEditor(buildQuote({ lineItems: [buildLineItem({ coatCount: 2 })] }));
+  await pressText('Paint walls, 2 coats');
+
+  await pressLabel('Decrease Coats');
+  await submitLine();
+
+  expect(screen.getByText('Paint walls, 1 coat')).toBeOnTheScreen();
+});

@@ -5,10 +5,12 @@ import {
   openNewEditor,
   openSavedEditor,
   pressLabel,
+  pressText,
   renderAppWithRecords,
   renderEditor,
   saveDraft,
   typeInto,
+  waitForEditor,
 } from '../../../../../test/support/screenDriver';
 import type { RenderedApp } from '../../../../../test/support/renderApp';
 import { writeRecords } from '../../../../../test/support/store';
@@ -52,6 +54,92 @@ test('a half-typed line comes back in its sheet', async () => {
   await pressLabel('Continue editing');
 
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Scrape the por');
+});
+
+test("a preset's measurements and section name come back in their sheet", async () => {
+  const app = await renderEditor(buildQuote());
+  await pressLabel('Add from preset');
+  await pressText('Interior room');
+  await pressText('Name');
+  await typeInto('Section name', 'Sun room');
+  await typeInto('Length', '17.25');
+  await waitForStoredText(app, '17.25');
+
+  await app.relaunch();
+  await pressLabel('Continue editing');
+
+  expect(await screen.findByLabelText('Length')).toHaveDisplayValue('17.25');
+  expect(screen.getByLabelText('Section name')).toHaveDisplayValue('Sun room');
+});
+
+test('the fields of Measure again come back in their sheet', async () => {
+  const app = await renderEditor(buildQuote());
+  await pressLabel('Add from preset');
+  await pressText('Interior room');
+  await pressLabel(/^Add \d+ lines/);
+  await pressLabel(/^Bedroom section/);
+  await pressLabel('Measure again');
+  await typeInto('Length', '17.25');
+  await waitForStoredText(app, '17.25');
+
+  await app.relaunch();
+  await pressLabel('Continue editing');
+
+  expect(await screen.findByLabelText('Length')).toHaveDisplayValue('17.25');
+});
+
+test('a half-typed customer comes back in its sheet', async () => {
+  const app = await renderEditor(buildQuote({ customerId: null }));
+  await pressText('Choose customer');
+  await pressLabel('New customer');
+  await typeInto('Name', 'Priya Ram');
+  await waitForStoredText(app, 'Priya Ram');
+
+  await app.relaunch();
+  await pressLabel('Continue editing');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Priya Ram');
+});
+
+describe('a quote that was accepted after its unsaved edit', () => {
+  async function continueOutdatedEdit() {
+    const app = await renderEditor(buildQuote());
+    await typeInto('Notes', 'Gate code 4412');
+    await waitForStoredText(app, 'Gate code 4412');
+    const accepted = buildQuote({ status: 'accepted', updatedAt: '2027-02-01T12:00:00.000Z' });
+    await act(async () => writeRecords(await app.openStore(), { documents: [accepted] }));
+    await app.relaunch();
+    await pressLabel('Continue editing');
+    return app;
+  }
+
+  test('asks before the editor opens', async () => {
+    await continueOutdatedEdit();
+
+    expect(await screen.findByText('Edit this quote?')).toBeOnTheScreen();
+  });
+
+  test('stays as saved after Keep editing', async () => {
+    const app = await continueOutdatedEdit();
+    await pressLabel('Edit anyway');
+
+    await pressLabel('Save');
+    await pressLabel('Keep editing');
+    await waitForEditor();
+
+    expect(await listStoredDocuments(app)).toMatchObject([{ notes: '' }]);
+  });
+
+  test('takes the edit after Replace', async () => {
+    const app = await continueOutdatedEdit();
+    await pressLabel('Edit anyway');
+
+    await pressLabel('Save');
+    await pressLabel('Replace');
+    await screen.findByLabelText('Duplicate');
+
+    expect(await listStoredDocuments(app)).toMatchObject([{ notes: 'Gate code 4412' }]);
+  });
 });
 
 test('going to the background stores the edit without waiting for a timer', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildInvoice, buildLineItem, buildQuote } from '../../../../../test/support/builders';
 import {
   listStoredDocuments,
@@ -111,4 +111,14 @@ test('a sent quote cannot stay sent without a line', async () => {
   await pressLabel('Keep as sent');
 
   expect(await screen.findByText('Add at least one line first.')).toBeOnTheScreen();
+});
+
+test('switching a discount to an amount removes its percent sign', async () => {
+  await renderEditor(buildQuote());
+  await typeInto('Discount', '10%');
+
+  fireEvent.press(within(screen.getByLabelText('Discount as amount or percent')).getByText('$'));
+
+  await waitForTotal('$490.00');
+  expect(screen.getByLabelText('Discount')).toHaveDisplayValue('10');
 });

@@ -82,6 +82,30 @@ test.each([
   expect(await listStoredDocuments(app)).toMatchObject([{ status, notes: 'Gate code 4412' }]);
 });
 
+test("a customer's corrected name is announced, and saving it asks about the status", async () => {
+  const customerSnapshot = { name: 'Dana Witfield', billingAddress: '' };
+  await renderEditor(buildQuote({ status: 'sent', customerSnapshot }));
+  await screen.findByText(/^The customer's name or billing address changed/);
+
+  await pressLabel('Save');
+
+  expect(await screen.findByText('This quote was already sent')).toBeOnTheScreen();
+});
+
+test('a second save in one editor asks nothing', async () => {
+  const app = await renderEditor(buildQuote());
+  await typeInto('Notes', 'Gate code');
+  await pressLabel('More actions');
+  await pressLabel('Shopping list');
+  await screen.findByText('Nothing to buy yet');
+  await pressLabel('Back');
+
+  await typeInto('Notes', 'Gate code 4412');
+  await saveDraft();
+
+  expect(await listStoredDocuments(app)).toMatchObject([{ notes: 'Gate code 4412' }]);
+});
+
 test('Preview saves a new quote and opens above its detail screen', async () => {
   const app = await renderAppWithRecords();
   await openNewEditor('Quote');

@@ -40,6 +40,14 @@ describe('saveLine', () => {
     expect(line?.isQuantityManual).toBe(expected);
   });
 
+  test('a changed coat count makes a measured line manual', () => {
+    const original = buildLineItem({ measuredItemId: 'item-1', coatCount: 2 });
+
+    expect(editFirstLine([original], { coatCount: '1' })).toMatchObject([
+      { coatCount: 1, isQuantityManual: true },
+    ]);
+  });
+
   test('a manual quantity stays manual through a later edit', () => {
     const original = buildLineItem({ measuredItemId: 'item-1', isQuantityManual: true });
 

@@ -8,7 +8,7 @@ import { listUnsavedEdits, writeUnsavedEdit } from '../../infrastructure/unsaved
 function buildEdit(changes: Partial<EditorFields>): UnsavedEdit {
   const { fields, lists } = createEditorValues(buildContent(), 'en-US');
   const values = { fields: { ...fields, ...changes }, lists };
-  return { documentId: 'quote-1', kind: 'quote', values, sheetDraft: null };
+  return { documentId: 'quote-1', kind: 'quote', baseUpdatedAt: null, values, sheetDraft: null };
 }
 
 test('an edit that equals the saved document is not listed', async () => {

@@ -16,7 +16,12 @@ export const FULL_INTERIOR = definePreset({
   optionalSurfaces: ['ceiling', 'doors'],
   topics: [...INTERIOR_TOPICS, 'touchUps', 'deposits'],
   items: [
-    defineItem('prep', 'Protect, set up and clean up', 6, applyOnce('floorArea', 250)),
+    defineItem(
+      'prep',
+      'Cover floors and furniture, and clean up after',
+      6,
+      applyOnce('floorArea', 250),
+    ),
     defineItem('prep', 'Patch and sand walls', 12.5, applyOnce('buildingWallArea', 300), 'walls'),
     defineItem('labor', 'Paint ceilings', 23.25, applyPerCoat('floorArea', 130), 'ceiling'),
     defineItem('labor', 'Paint walls', 47, applyPerCoat('buildingWallArea', 160), 'walls'),
@@ -25,7 +30,7 @@ export const FULL_INTERIOR = definePreset({
     defineItem('labor', 'Paint window trim', 13, applyPerCoat('windowCount', 0.65), 'trim'),
     defineItem(
       'labor',
-      'Paint doors and frames, both sides',
+      'Paint both sides of doors and frames',
       24,
       applyPerCoat('doorCount', 1.5),
       'doors',
@@ -33,9 +38,9 @@ export const FULL_INTERIOR = definePreset({
     defineItem('paint', 'Ceiling paint', 8.75, applyPerCoat('floorArea', COVERAGE), 'ceiling'),
     defineItem('paint', 'Wall paint', 21.5, applyPerCoat('buildingWallArea', COVERAGE), 'walls'),
     defineItem('paint', 'Trim paint', 1.5, applyPerCoat('buildingWallArea', 5200), 'trim'),
-    defineItem('paint', 'Window paint', 0.75, applyPerCoat('windowCount', 0.03), 'trim'),
+    defineItem('paint', 'Window trim paint', 0.75, applyPerCoat('windowCount', 0.03), 'trim'),
     defineItem('paint', 'Door paint', 2.25, applyPerCoat('doorCount', 0.14), 'doors'),
-    defineSupplies('Tape, plastic, caulk and filler', 120),
+    defineSupplies('Masking tape, plastic sheeting, caulk and filler', 120),
   ],
 });
 
@@ -59,7 +64,7 @@ export const COMMERCIAL_REPAINT = definePreset({
   items: [
     defineItem(
       'prep',
-      'Protect floors and fixtures, daily clean-up',
+      'Protect floors and fixtures, and clean up daily',
       10,
       applyOnce('floorArea', 300),
     ),
@@ -68,7 +73,7 @@ export const COMMERCIAL_REPAINT = definePreset({
     defineItem('labor', 'Paint walls', 75, applyPerCoat('buildingWallArea', 200), 'walls'),
     defineItem(
       'labor',
-      'Paint doors and frames, one side',
+      'Paint one side of doors and frames',
       18,
       applyPerCoat('doorCount', 0.75),
       'doors',

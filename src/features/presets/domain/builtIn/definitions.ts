@@ -72,7 +72,7 @@ export function defineItem(
   };
 }
 
-export const SET_UP = defineItem('prep', 'Protect, set up and clean up', 1);
+export const SET_UP = defineItem('prep', 'Cover floors and furniture, and clean up after', 1);
 
 export function defineSupplies(description: string, fixedPrice: number): ItemDefinition {
   return {

@@ -5,9 +5,10 @@ import {
   defineItem,
   definePreset,
   defineSupplies,
-  SET_UP,
   EXTERIOR_TOPICS,
 } from './definitions';
+
+const OUTDOOR_SET_UP = defineItem('prep', 'Cover plants and paving, and clean up after', 1);
 
 export const EXTERIOR_HOUSE = definePreset({
   key: 'exteriorHouse',
@@ -25,7 +26,7 @@ export const EXTERIOR_HOUSE = definePreset({
   topics: [...EXTERIOR_TOPICS, 'preparation', 'warranty', 'deposits'],
   items: [
     defineItem('prep', 'Cover plants, set ladders and clean up', 4),
-    defineItem('prep', 'Pressure wash', 4.25, applyOnce('wallArea', 600)),
+    defineItem('prep', 'Pressure wash siding', 4.25, applyOnce('wallArea', 600)),
     defineItem(
       'prep',
       'Scrape, sand, caulk and spot-prime',
@@ -37,14 +38,20 @@ export const EXTERIOR_HOUSE = definePreset({
     // A quarter of the time that siding takes at 100 sq ft an hour.
     defineItem(
       'labor',
-      'Ladder work above 12 ft',
+      'Extra ladder time for siding above 12 ft',
       5.75,
       applyPerCoat('upperWallArea', 400),
       'walls',
     ),
     defineItem('labor', 'Paint soffits and fascia', 11.25, applyPerCoat('perimeter', 25), 'trim'),
     defineItem('labor', 'Paint window trim', 21, applyPerCoat('windowCount', 0.65), 'trim'),
-    defineItem('labor', 'Paint doors and frames', 3, applyPerCoat('doorCount', 0.75), 'doors'),
+    defineItem(
+      'labor',
+      'Paint outside of doors and frames',
+      3,
+      applyPerCoat('doorCount', 0.75),
+      'doors',
+    ),
     defineItem('paint', 'Exterior primer', 1.75, applyOnce('wallArea', 1500), 'walls'),
     defineItem('paint', 'Siding paint', 14.75, applyPerCoat('wallArea', COVERAGE), 'walls'),
     defineItem('paint', 'Soffit and trim paint', 3.5, applyPerCoat('perimeter', 80), 'trim'),
@@ -61,8 +68,8 @@ export const DECK = definePreset({
   workUnitLabel: 'Steps',
   topics: [...EXTERIOR_TOPICS, 'dryingAndCuring'],
   items: [
-    SET_UP,
-    defineItem('prep', 'Wash and brighten', 1.5, applyOnce('floorArea', 150)),
+    OUTDOOR_SET_UP,
+    defineItem('prep', 'Wash and brighten the wood', 1.5, applyOnce('floorArea', 150)),
     defineItem('prep', 'Sand boards and set nails', 2, applyOnce('floorArea', 100)),
     defineItem('labor', 'Stain deck floor', 2.75, applyPerCoat('floorArea', 150)),
     defineItem('labor', 'Stain railing', 10.25, applyPerCoat('perimeter', 11), 'railing'),
@@ -81,9 +88,9 @@ export const FENCE = definePreset({
   optionalSurfaces: ['secondSide'],
   topics: EXTERIOR_TOPICS,
   items: [
-    SET_UP,
+    OUTDOOR_SET_UP,
     defineItem('prep', 'Wash fence', 1.5, applyOnce('faceArea', 400)),
-    defineItem('labor', 'Stain fence, one side', 11, applyPerCoat('faceArea', 110)),
+    defineItem('labor', 'Stain one side of fence', 11, applyPerCoat('faceArea', 110)),
     defineItem('prep', 'Wash second side', 1.5, applyOnce('faceArea', 400), 'secondSide'),
     defineItem('labor', 'Stain second side', 11, applyPerCoat('faceArea', 110), 'secondSide'),
     defineItem('paint', 'Fence stain', 5.5, applyPerCoat('faceArea', 225)),

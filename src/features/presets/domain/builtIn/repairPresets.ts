@@ -18,7 +18,7 @@ export const DRYWALL_PREP = definePreset({
     SET_UP,
     defineItem('prep', 'Repair small holes', 3, applyOnce('workUnitCount', 0.75)),
     defineItem('prep', 'Fill dents, cracks and nail pops', 1.25, applyOnce('wallArea', 300)),
-    defineItem('prep', 'Sand and dust off', 2, applyOnce('wallArea', 200)),
+    defineItem('prep', 'Sand walls and remove dust', 2, applyOnce('wallArea', 200)),
     defineItem('labor', 'Prime walls', 2.5, applyOnce('wallArea', 150)),
     defineItem('paint', 'Drywall primer', 1.25, applyOnce('wallArea', COVERAGE)),
     defineSupplies('Compound, tape and sandpaper', 35),
@@ -33,11 +33,11 @@ export const WALLPAPER_REMOVAL = definePreset({
   items: [
     SET_UP,
     defineItem('prep', 'Strip wallpaper', 9.25, applyOnce('wallArea', 40)),
-    defineItem('prep', 'Wash off paste', 2.5, applyOnce('wallArea', 150)),
+    defineItem('prep', 'Wash paste off walls', 2.5, applyOnce('wallArea', 150)),
     defineItem('prep', 'Patch and sand walls', 1.25, applyOnce('wallArea', 300)),
     defineItem('labor', 'Seal walls with primer', 2.5, applyOnce('wallArea', 150)),
     defineItem('paint', 'Sealing primer', 1.25, applyOnce('wallArea', COVERAGE)),
-    defineSupplies('Stripper, plastic and disposal', 40),
+    defineSupplies('Wallpaper remover, plastic sheeting and disposal', 40),
   ],
 });
 
