@@ -120,7 +120,7 @@ export function DocumentEditor({ session }: { session: EditorSession }): ReactEl
         />
       </Section>
       <TermsSection terms={lists.terms} setSheet={setSheet} />
-      <EditorSheets state={state} rates={rates} />
+      <EditorSheets documentId={documentId} state={state} rates={rates} />
     </Screen>
   );
 }

@@ -13,17 +13,18 @@ import { RenameSectionSheet } from './RenameSectionSheet';
 import { TermSheet } from './TermSheet';
 
 interface EditorSheetsProps {
+  documentId: string;
   state: EditorState;
   rates: Rates;
 }
 
 /** Renders the sheet that `state.sheet` names. */
-export function EditorSheets({ state, rates }: EditorSheetsProps): ReactElement | null {
+export function EditorSheets({ documentId, state, rates }: EditorSheetsProps): ReactElement | null {
   const { sheet, setSheet, values } = state;
   const { lists } = values;
   const { currency } = values.fields;
   const { locale } = useDependencies();
-  const actions = useSheetActions(state);
+  const actions = useSheetActions(state, documentId);
   const closeSheet = (): void => setSheet(null);
 
   switch (sheet?.type) {

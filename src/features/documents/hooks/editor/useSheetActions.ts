@@ -2,7 +2,10 @@ import type { TermsClause, TermsSnapshot } from '../../../../shared/domain/entit
 import type { Customer } from '../../../../shared/domain/entities/customer';
 import { formatPaintDetails } from '../../../../shared/domain/lineItems';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
-import { useLiveRecords } from '../../../../shared/infrastructure/query/storeQueries';
+import {
+  useLiveRecords,
+  useLocalState,
+} from '../../../../shared/infrastructure/query/storeQueries';
 import { useToast } from '../../../../shared/ui';
 import { resolveServiceAddress } from '../../domain/editor/dependentFields';
 import type { EditorLists } from '../../domain/editor/editorValues';
@@ -17,6 +20,7 @@ import {
   type TermFields,
 } from '../../domain/editor/termsEdits';
 import { saveRecentPaint } from '../../infrastructure/recentPaints';
+import { getRemovedClausesState, saveRemovedClauses } from '../../infrastructure/removedClauses';
 import type { EditorState } from './useEditorState';
 
 type ListsEdit = (lists: EditorLists) => EditorLists;
@@ -37,11 +41,13 @@ function createTermsEdit(editTerms: (terms: TermsSnapshot[]) => TermsSnapshot[])
 }
 
 /** Each action applies a sheet's result and closes the sheet. */
-export function useSheetActions({ form, values, setLists, setSheet }: EditorState): SheetActions {
+export function useSheetActions(state: EditorState, documentId: string): SheetActions {
+  const { form, values, setLists, setSheet } = state;
   const { store } = useDependencies();
   const { showToast, showError } = useToast();
   const { data: library = [] } = useLiveRecords('clauses');
   const { data: customers = [] } = useLiveRecords('customers');
+  const { data: removedClauseIds = [] } = useLocalState(getRemovedClausesState(documentId));
 
   function applyEdit(edit: ListsEdit): void {
     setLists(edit);
@@ -50,6 +56,15 @@ export function useSheetActions({ form, values, setLists, setSheet }: EditorStat
 
   function offerUndo(message: string, undoEdit: ListsEdit): void {
     showToast(message, { action: { label: 'Undo', onPress: () => setLists(undoEdit) } });
+  }
+
+  function recordRemovedTerms(terms: TermsSnapshot[]): void {
+    const clauseIds = terms.flatMap(term => term.clauseId ?? []);
+    if (clauseIds.length > 0) {
+      saveRemovedClauses(store, documentId, clauseIds).catch(error =>
+        showError(error, 'The next preset may add this clause again.'),
+      );
+    }
   }
 
   return {
@@ -80,9 +95,10 @@ export function useSheetActions({ form, values, setLists, setSheet }: EditorStat
       }
     },
     addPreset({ terms, ...group }) {
+      const addedTerms = terms.filter(term => !removedClauseIds.some(id => id === term.clauseId));
       applyEdit(lists => ({
         ...putSection(lists, group, lists.sections.length),
-        terms: addTerms(lists.terms, terms),
+        terms: addTerms(lists.terms, addedTerms),
       }));
       showToast(`Added ${group.section.name}`);
     },
@@ -90,7 +106,9 @@ export function useSheetActions({ form, values, setLists, setSheet }: EditorStat
       applyEdit(lists => putSection(lists, group, findSectionIndex(lists, group.section.id)));
     },
     selectClauses(clauses) {
-      applyEdit(createTermsEdit(terms => applyClauseSelection(terms, clauses, library)));
+      const terms = applyClauseSelection(values.lists.terms, clauses, library);
+      recordRemovedTerms(values.lists.terms.filter(term => !terms.includes(term)));
+      applyEdit(lists => ({ ...lists, terms }));
     },
     submitTerm(index, fields) {
       applyEdit(createTermsEdit(terms => saveTerm(terms, index, fields)));
@@ -98,6 +116,7 @@ export function useSheetActions({ form, values, setLists, setSheet }: EditorStat
     removeTerm(index) {
       const term = values.lists.terms[index];
       if (term) {
+        recordRemovedTerms([term]);
         applyEdit(createTermsEdit(terms => terms.filter(other => other !== term)));
         offerUndo(
           'Clause removed',

@@ -139,6 +139,30 @@ test('adding a preset twice adds its clauses once', async () => {
   expect(quote?.terms.filter(term => term.clauseId === 'clause-scope')).toHaveLength(1);
 });
 
+test('removed clauses do not return with a preset added after saving', async () => {
+  const app = await renderEditor(buildQuote());
+  await addPreset('Interior room');
+  await pressText('Workmanship warranty');
+  await pressLabel('Remove clause');
+  await pressLabel('Add from library');
+  await pressLabel('Furniture');
+  await pressLabel('Done');
+  await saveDraft();
+
+  await pressLabel('Edit');
+  await addPreset('Ceilings');
+  await saveDraft();
+
+  const [quote] = await listStoredDocuments(app);
+  expect(quote?.terms.map(term => term.clauseId)).toEqual([
+    'clause-scope',
+    'clause-colorApproval',
+    'clause-preparation',
+    'clause-extraCoats',
+    'clause-payment',
+  ]);
+});
+
 test('a one-off clause is saved on the document', async () => {
   const app = await renderEditor(buildQuote());
 
