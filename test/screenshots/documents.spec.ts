@@ -100,17 +100,32 @@ test('long text, deletion and recently deleted', async ({ page, openApp, capture
   await captureScreen('recently-deleted-empty');
 });
 
-test('storage failure', async ({ page, openApp, captureScreen }) => {
+test('loading and storage failures', async ({ page, openApp, captureScreen, consoleMonitor }) => {
   await openApp({ data: 'sample' });
-  await page.evaluate(() =>
-    Object.assign(window.brushbook.storage.readFaults, { delayMs: 20_000 }),
-  );
+  await page.getByText('1 quote waiting').waitFor();
+  const resumeReads = await page.evaluateHandle(() => window.brushbook.storage.readFaults.pause());
   await pressButton(page, /Q-0042/);
   await captureScreen('detail-loading');
-  await openApp({ data: 'sample' });
+  await resumeReads.evaluate(resume => resume());
+  await pressButton(page, 'Back');
+
   await page.evaluate(() =>
     Object.assign(window.brushbook.storage.readFaults, { isFailing: true }),
   );
-  await pressButton(page, /Q-0042/);
+  await pressButton(page, /Q-0041/);
   await captureScreen('detail-error');
+
+  await launchWithRecords(page, { documents: [buildQuote()] });
+  await page.evaluate(() => window.brushbook.storage.setMany({ 'documents/quote-1': 'damaged' }));
+  await pressButton(page, /Q-0001/);
+  await captureScreen('detail-damaged');
+
+  consoleMonitor.allowMessage(/expected formatVersion/);
+  await page.evaluate(async () => {
+    await window.brushbook.storage.setMany({
+      'state/formatVersion': '{"formatVersion":99,"value":99}',
+    });
+    await window.brushbook.launchApp();
+  });
+  await captureScreen('launch-failure');
 });

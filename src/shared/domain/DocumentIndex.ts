@@ -83,6 +83,10 @@ export class DocumentIndex {
     return this.byNumber.getGroup(number).length > 0;
   }
 
+  findSummary(documentId: string): DocumentSummary | null {
+    return this.summaries.get(documentId) ?? null;
+  }
+
   findItem(documentId: string): DocumentListItem | null {
     const summary = this.summaries.get(documentId);
     return summary ? this.createItem(summary) : null;

@@ -10,6 +10,15 @@ export class UserFacingError extends Error {
   }
 }
 
+export class UnreadableRecordError extends UserFacingError {
+  constructor(collection: string, id: string) {
+    super(
+      `expected a readable record in collection "${collection}" with id "${id}"`,
+      "This couldn't be read from your phone. If it's in your backup, Restore brings it back.",
+    );
+  }
+}
+
 export function getUserMessage(error: unknown, fallbackMessage: string): string {
   return error instanceof UserFacingError ? error.userMessage : fallbackMessage;
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildInvoice, buildPayment } from '../../../../test/support/builders';
+import { buildCustomer, buildInvoice, buildPayment } from '../../../../test/support/builders';
 import { pressLabel, pressText, renderAppWithRecords } from '../../../../test/support/screenDriver';
 
 async function openCustomer() {
@@ -26,4 +26,17 @@ test('deleting a customer with documents offers to archive them', async () => {
   await pressLabel('Archive');
 
   expect(await screen.findByText(/^Archived: /)).toBeOnTheScreen();
+});
+
+test('an archived customer can be made active again', async () => {
+  const app = await renderAppWithRecords({ customers: [buildCustomer({ archived: true })] });
+  await pressLabel('Customers');
+  await pressText('Archived');
+  await pressText('Dana Whitfield');
+  await pressLabel('More actions');
+
+  await pressText('Unarchive');
+
+  await screen.findByText('Customer is active again');
+  expect((await (await app.openStore()).getRecord('customers', 'customer-1')).archived).toBe(false);
 });

@@ -4,6 +4,7 @@ import {
   listStoredDocuments,
   pressLabel,
   pressText,
+  renderAppWithRecords,
   typeInto,
 } from '../../../../test/support/screenDriver';
 import { openDocument } from '../../../../test/support/openDocument';
@@ -84,4 +85,14 @@ test('a double tap on Duplicate makes one copy', async () => {
 
   await screen.findByLabelText('Save draft');
   expect(await listStoredDocuments(app)).toHaveLength(2);
+});
+
+test('a damaged document can be removed from the list', async () => {
+  const { services } = await renderAppWithRecords({ documents: [sentInvoice] });
+  await services.storage.setMany({ 'documents/invoice-1': '{"formatVersion":1,"val' });
+  await pressText(/INV-0001/);
+
+  await pressLabel('Remove from list');
+
+  expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildQuote } from '../../../../test/support/builders';
 import {
   listStoredDocuments,
@@ -103,4 +103,24 @@ test('at the limit an existing document can still be edited and saved', async ()
   await saveDraft();
 
   expect(screen.getByRole('heading', { name: 'Quote Q-0001' })).toBeOnTheScreen();
+});
+
+test('Restore purchases says when the store account has no subscription', async () => {
+  await openPaywall();
+
+  await pressLabel('Restore purchases');
+
+  expect(await screen.findByText(/no Pro subscription to restore/)).toBeOnTheScreen();
+});
+
+test("Manage subscription opens the store's page", async () => {
+  const { services } = await renderAppWithRecords();
+  await pressText('Settings');
+  await pressText('Subscription');
+
+  await pressLabel('Manage subscription');
+
+  await waitFor(() =>
+    expect(services.links.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions']),
+  );
 });

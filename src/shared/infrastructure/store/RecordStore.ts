@@ -10,12 +10,12 @@ import {
 import type { DocumentIndex } from '../../domain/DocumentIndex';
 import { BUSINESS_ID, type Business } from '../../domain/entities/business';
 import { RATES_ID, type Rates } from '../../domain/entities/rates';
-import { UserFacingError } from '../../domain/errors';
+import { UnreadableRecordError } from '../../domain/errors';
 import type { Clock, KeyValueStorage, Unsubscribe } from '../../domain/services';
 import { commitTransaction } from './commitTransaction';
 import { JsonStorage } from './JsonStorage';
 import { STATE_KIND, type LocalState } from './LocalState';
-import { RecordCache, type CachedCollectionName } from './RecordCache';
+import { RecordCache, SUMMARY_KIND, type CachedCollectionName } from './RecordCache';
 import { Transaction } from './Transaction';
 
 export interface StoreChange {
@@ -78,10 +78,7 @@ export class RecordStore {
   async getRecord<Name extends CollectionName>(name: Name, id: string): Promise<Records[Name]> {
     const record = await this.findRecord(name, id);
     if (!record) {
-      throw new UserFacingError(
-        `getRecord: no readable record in collection "${name}" with id "${id}"`,
-        "This couldn't be read from your phone. If it's in your backup, Restore brings it back.",
-      );
+      throw new UnreadableRecordError(name, id);
     }
     return record;
   }
@@ -149,6 +146,20 @@ export class RecordStore {
       stateIds: transaction.stateEntries.map(entry => entry.id),
     });
     return result;
+  }
+
+  /** Flags the summary of a document whose body is unreadable. A restore brings the document back. */
+  async deleteUnreadableDocument(id: string): Promise<void> {
+    await this.enqueue(async () => {
+      const index = await this.getDocumentIndex();
+      const summary = index.findSummary(id);
+      if (summary && !(await this.findRecord('documents', id))) {
+        const value = { ...summary, deleted: true };
+        await this.storage.writeEntries([{ kind: SUMMARY_KIND, id, value }]);
+        index.setSummary(value);
+      }
+    });
+    await this.notifyListeners({ collections: ['documents'], stateIds: [] });
   }
 
   /** `listener` runs after each transaction, and when a record is found unreadable. */
