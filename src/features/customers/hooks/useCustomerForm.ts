@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { Customer } from '../../../shared/domain/entities/customer';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
@@ -14,7 +15,8 @@ interface CustomerForm {
 export function useCustomerForm(customer: Customer): CustomerForm {
   const { store } = useDependencies();
   const runAction = useAction();
-  const { name, billingAddress, phone, email } = customer;
+  const [initialCustomer] = useState(customer);
+  const { name, billingAddress, phone, email } = initialCustomer;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(customerFormSchema),
     defaultValues: { name, billingAddress, phone, email },
@@ -25,9 +27,8 @@ export function useCustomerForm(customer: Customer): CustomerForm {
     isDirty: formState.isDirty,
     submit: onSaved =>
       handleSubmit(async values => {
-        const edited = { ...customer, ...values };
-        if (await runAction(() => store.saveRecord('customers', edited))) {
-          onSaved(edited);
+        if (await runAction(() => store.saveChanges('customers', initialCustomer, values))) {
+          onSaved({ ...customer, ...values });
         }
       })(),
   };

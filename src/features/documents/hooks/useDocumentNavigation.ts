@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DocumentDetails } from '../../../shared/domain/documentDetails';
-import { getDocumentTitle, type DocumentStatus } from '../../../shared/domain/documentStatus';
+import { getDocumentTitle } from '../../../shared/domain/documentStatus';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useAction, useDialog } from '../../../shared/ui';
 import type { ScreenProps } from '../../../shared/ui/routes';
@@ -8,12 +8,7 @@ import { useDocumentAllowance } from '../../subscription';
 import { duplicateDocument } from '../application/duplicateDocument';
 import { findMissingContent } from '../domain/contentRules';
 import { useDeleteDocument } from './useDeleteDocument';
-
-const EDIT_WARNINGS: Partial<Record<DocumentStatus, string>> = {
-  accepted: 'The customer has accepted it as it is. Your changes will mark it as revised.',
-  converted: "It has already become an invoice. Your changes won't reach that invoice.",
-  paid: 'It has been paid. If the total goes up, it will show a balance due again.',
-};
+import { useEditConfirmation } from './useEditConfirmation';
 
 interface DocumentNavigation {
   openDocument: (documentId: string) => void;
@@ -34,15 +29,12 @@ export function useDocumentNavigation({ document, item }: DocumentDetails): Docu
   const runAction = useAction();
   const requestAllowance = useDocumentAllowance();
   const deleteDocument = useDeleteDocument();
+  const confirmEdit = useEditConfirmation();
   const documentId = document.id;
   const noun = getDocumentTitle(document).toLowerCase();
 
   async function openEditor(): Promise<void> {
-    const message = EDIT_WARNINGS[item.status];
-    if (
-      !message ||
-      (await confirm({ title: `Edit this ${noun}?`, message, confirmLabel: 'Edit anyway' }))
-    ) {
+    if (await confirmEdit(item)) {
       navigation.navigate('DocumentEditor', { mode: 'edit', documentId });
     }
   }

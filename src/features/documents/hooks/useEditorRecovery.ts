@@ -6,7 +6,7 @@ import type { RecordStore } from '../../../shared/infrastructure/store/RecordSto
 import { useDialog, useToast } from '../../../shared/ui';
 import type { UnsavedEdit } from '../domain/editor/unsavedEdit';
 import { listUnsavedEdits, writeUnsavedEdit } from '../infrastructure/unsavedEdits';
-import { useEditConfirmation } from './editor/useEditConfirmation';
+import { useEditConfirmation } from './useEditConfirmation';
 
 async function describeEdit(store: RecordStore, edit: UnsavedEdit): Promise<string> {
   const { fields, lists } = edit.values;

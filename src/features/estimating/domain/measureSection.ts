@@ -52,7 +52,7 @@ function createLine(item: MeasuredItem, sectionId: string): LineItem {
     ...lineFields,
     id: createId(),
     sectionId,
-    coatCount: null,
+    coatCount: item.coatCount ?? null,
     measuredItemId: id,
   };
 }
@@ -82,7 +82,7 @@ function copyLineEdits(item: MeasuredItem, lineItems: readonly LineItem[]): Meas
   if (!line) {
     return item;
   }
-  const { id, sectionId, coatCount, measuredItemId, ...editedFields } = line;
+  const { id, sectionId, measuredItemId, ...editedFields } = line;
   return { ...item, ...editedFields };
 }
 

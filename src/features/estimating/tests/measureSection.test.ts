@@ -170,6 +170,14 @@ describe('measuring again', () => {
     expect(findLine(withDoor, 'Paint room side of doors and frames')?.quantity).toBe(1.5);
   });
 
+  test('returns the coats of a typed line with a surface that was switched off', () => {
+    const edited = editLine(createRoom(), 'Paint walls', { coatCount: 3, isQuantityManual: true });
+
+    const room = measureRoom(measureRoom(edited, {}, ['trim']), {});
+
+    expect(findLine(room, 'Paint walls')?.coatCount).toBe(3);
+  });
+
   test('returns the edits of a line with a surface that was switched off', () => {
     const edits = { unitPrice: 82, color: 'Linen', quantity: 4, isQuantityManual: true };
     const edited = editLine(createRoom(), 'Wall paint', edits);

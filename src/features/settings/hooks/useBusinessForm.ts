@@ -11,7 +11,7 @@ import {
   type BusinessFields,
   type BusinessFormValues,
 } from '../domain/businessForm';
-import { pickChangedFields } from '../domain/pickChangedFields';
+import { pickChangedFields } from '../../../shared/domain/pickChangedFields';
 
 export interface BusinessForm {
   control: Control<BusinessFormValues, unknown, BusinessFields>;

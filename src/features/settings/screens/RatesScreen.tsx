@@ -15,13 +15,10 @@ import {
   useAction,
   useUnsavedChangesGuard,
 } from '../../../shared/ui';
-import { saveRates } from '../application/saveRates';
-import { pickChangedFields } from '../domain/pickChangedFields';
 import { createRatesFormSchema, toRatesFormValues, type RateFields } from '../domain/ratesForm';
 
 function RatesForm({ rates }: { rates: Rates }): ReactElement {
-  const dependencies = useDependencies();
-  const { locale } = dependencies;
+  const { store, locale } = useDependencies();
   const [initialRates] = useState(rates);
   const { data: business } = useBusiness();
   const runAction = useAction();
@@ -33,8 +30,7 @@ function RatesForm({ rates }: { rates: Rates }): ReactElement {
   const prefix = business && getCurrencySymbol(business.currency, locale);
 
   async function submitRates(fields: RateFields): Promise<void> {
-    const changes = pickChangedFields(initialRates, fields);
-    if (await runAction(() => saveRates(dependencies, changes), 'Rates saved')) {
+    if (await runAction(() => store.saveChanges('rates', initialRates, fields), 'Rates saved')) {
       leaveScreen();
     }
   }

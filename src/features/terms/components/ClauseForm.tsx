@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { CLAUSE_TOPICS, type TermsClause } from '../../../shared/domain/entities/clause';
@@ -36,9 +36,10 @@ export function ClauseForm({
   const { store } = useDependencies();
   const { confirm } = useDialog();
   const runAction = useAction();
+  const [initialClause] = useState(clause);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(clauseFormSchema),
-    defaultValues: toFormValues(clause),
+    defaultValues: toFormValues(initialClause),
   });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
   const original = BUILT_IN_CLAUSES.find(({ id }) => id === clause.id);
@@ -46,7 +47,7 @@ export function ClauseForm({
     original && (original.title !== clause.title || original.body !== clause.body);
 
   async function saveAndLeave(changes: Partial<TermsClause>, message: string): Promise<void> {
-    if (await runAction(() => store.saveRecord('clauses', { ...clause, ...changes }), message)) {
+    if (await runAction(() => store.saveChanges('clauses', initialClause, changes), message)) {
       leaveScreen();
     }
   }

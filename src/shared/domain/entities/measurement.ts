@@ -65,15 +65,17 @@ export const workItemSchema = z.object({
   surface: z.enum(SURFACES).nullable(),
 });
 
-const measuredItemSchema = workItemSchema.extend(
-  lineItemSchema.pick({
-    unitPrice: true,
-    product: true,
-    color: true,
-    sheen: true,
-    isQuantityManual: true,
-  }).shape,
-);
+const measuredItemSchema = workItemSchema
+  .extend(
+    lineItemSchema.pick({
+      unitPrice: true,
+      product: true,
+      color: true,
+      sheen: true,
+      isQuantityManual: true,
+    }).shape,
+  )
+  .extend({ coatCount: lineItemSchema.shape.coatCount.optional() });
 
 /** All that measuring a section again needs, independent of later preset and rate edits. */
 export const sectionMeasurementSchema = z.object({

@@ -11,6 +11,7 @@ import type { DocumentIndex } from '../../domain/DocumentIndex';
 import { BUSINESS_ID, type Business } from '../../domain/entities/business';
 import { RATES_ID, type Rates } from '../../domain/entities/rates';
 import { UnreadableRecordError } from '../../domain/errors';
+import { pickChangedFields } from '../../domain/pickChangedFields';
 import type { Clock, KeyValueStorage, Unsubscribe } from '../../domain/services';
 import { commitTransaction } from './commitTransaction';
 import { JsonStorage } from './JsonStorage';
@@ -123,6 +124,21 @@ export class RecordStore {
 
   saveRecord<Name extends CollectionName>(name: Name, record: Records[Name]): Promise<void> {
     return this.runTransaction(transaction => transaction.saveRecord(name, record));
+  }
+
+  /**
+   * Saves a form. Only the fields that differ from `initial` are applied to the stored record, which
+   * a restore may have replaced while the form was open.
+   */
+  saveChanges<Name extends CachedCollectionName>(
+    name: Name,
+    initial: Records[Name],
+    fields: Partial<Records[Name]>,
+  ): Promise<void> {
+    return this.runTransaction(async transaction => {
+      const current = (await this.findRecord(name, initial.id)) ?? initial;
+      transaction.saveRecord(name, { ...current, ...pickChangedFields(initial, fields) });
+    });
   }
 
   /**

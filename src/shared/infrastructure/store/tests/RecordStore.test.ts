@@ -43,6 +43,19 @@ test('saving default rates unchanged leaves them at the epoch', async () => {
   expect((await store.getRates()).updatedAt).toBe('1970-01-01T00:00:00.000Z');
 });
 
+test('a form that was opened before another change saves only its own', async () => {
+  const { store } = await createTestDependencies({
+    customers: [buildCustomer({ phone: '555-0142' })],
+  });
+
+  await store.saveChanges('customers', buildCustomer(), { name: 'Dana Reyes', phone: '' });
+
+  expect(await store.getRecord('customers', 'customer-1')).toMatchObject({
+    name: 'Dana Reyes',
+    phone: '555-0142',
+  });
+});
+
 test('a failed write leaves the cached record as it was', async () => {
   const { store, storage } = await createTestDependencies({ customers: [buildCustomer()] });
   storage.failAtWrite(1);

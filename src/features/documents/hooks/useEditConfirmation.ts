@@ -2,8 +2,8 @@ import {
   getDocumentTitle,
   type DocumentListItem,
   type DocumentStatus,
-} from '../../../../shared/domain/documentStatus';
-import { useDialog } from '../../../../shared/ui';
+} from '../../../shared/domain/documentStatus';
+import { useDialog } from '../../../shared/ui';
 
 const EDIT_WARNINGS: Partial<Record<DocumentStatus, string>> = {
   accepted: 'The customer has accepted it as it is. Your changes will mark it as revised.',
