@@ -115,6 +115,7 @@ test('loading and storage failures', async ({ page, openApp, captureScreen, cons
   await pressButton(page, /Q-0041/);
   await captureScreen('detail-error');
 
+  await openApp();
   await launchWithRecords(page, { documents: [buildQuote()] });
   await page.evaluate(() => window.brushbook.storage.setMany({ 'documents/quote-1': 'damaged' }));
   await pressButton(page, /Q-0001/);

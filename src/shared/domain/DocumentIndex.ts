@@ -157,13 +157,11 @@ export class DocumentIndex {
   private createItem(summary: DocumentSummary): DocumentListItem {
     const payments = this.listPayments(summary.id);
     const amountPaid = sumAmounts(payments.map(payment => payment.amount));
-    const balanceDue = subtractAmount(summary.total, amountPaid);
+    const balanceDue = amountPaid === 0 ? summary.total : subtractAmount(summary.total, amountPaid);
     const convertedInvoiceId = this.listLiveInvoices(summary.id)[0]?.id ?? null;
     const currentName = this.customerNames.get(summary.customerId ?? '') ?? null;
     const customerName = summary.sentCustomerName ?? currentName;
     return {
-      ...summary,
-      status: deriveStatus(summary, balanceDue, convertedInvoiceId !== null),
       customerName,
       amountPaid,
       balanceDue,
@@ -171,6 +169,9 @@ export class DocumentIndex {
       searchText: normalizeSearchText(
         `${summary.number} ${customerName ?? ''} ${currentName ?? ''}`,
       ),
+      // Not first: a leading spread gives each item its own hidden class, which slows every search.
+      ...summary,
+      status: deriveStatus(summary, balanceDue, convertedInvoiceId !== null),
     };
   }
 }
