@@ -15,6 +15,6 @@
 <p>Apple or Google handles your Pro subscription. We never see your card details.</p>
 
 <h2>Deleting your data</h2>
-<p>In the app, open Settings, then Account, then Delete account. Your account and backup are deleted at once and every phone is signed out. What is on your phone stays there until you remove the app.</p>
+<p>In the app, open Settings, then Account and backup, then Delete account. Your account and backup are deleted at once and every phone is signed out. What is on your phone stays there until you remove the app.</p>
 <p>If you no longer have the app, write to us from the address you signed in with and we'll delete the account for you.</p>
 {% endblock %}
