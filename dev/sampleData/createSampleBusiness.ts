@@ -80,7 +80,7 @@ function chooseWallPaint(
 
 /** A small business with a document in every status, dated relative to `today`. */
 export function createSampleBusiness(today: CalendarDate): Partial<Collections> {
-  const daysAgo = (dayCount: number): CalendarDate => addCalendarDays(today, -dayCount);
+  const getPastDate = (dayCount: number): CalendarDate => addCalendarDays(today, -dayCount);
   const createDocument = (outline: Omit<DocumentOutline, 'clauses'>): Document =>
     createSampleDocument(SAMPLE_BUSINESS, { ...outline, clauses: CLAUSES });
 
@@ -109,14 +109,14 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
     kind: 'quote',
     number: 'Q-0038',
     status: 'accepted',
-    issueDate: daysAgo(36),
+    issueDate: getPastDate(36),
     overrides: { depositRequested: 1080 },
   });
   const paidInvoice = createDocument({
     kind: 'invoice',
     number: 'INV-0025',
     status: 'sent',
-    issueDate: daysAgo(26),
+    issueDate: getPastDate(26),
     customer: tom,
     work: [measureWork('preset-deck', 'Back deck')],
   });
@@ -138,7 +138,7 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
         kind: 'quote',
         number: 'Q-0041',
         status: 'sent',
-        issueDate: daysAgo(2),
+        issueDate: getPastDate(2),
         customer: marcus,
         work: [measureWork('preset-exteriorHouse', 'Exterior')],
       }),
@@ -146,7 +146,7 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
         kind: 'invoice',
         number: 'INV-0027',
         status: 'sent',
-        issueDate: daysAgo(4),
+        issueDate: getPastDate(4),
         customer: harbor,
         work: [
           measureWork('preset-trimAndDoors', 'Reception trim'),
@@ -157,7 +157,7 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
         kind: 'quote',
         number: 'Q-0040',
         status: 'accepted',
-        issueDate: daysAgo(12),
+        issueDate: getPastDate(12),
         customer: ines,
         work: [livingRoom, measureWork('preset-accentWall', 'Fireplace wall')],
         overrides: { depositRequested: 25, depositType: 'percent' },
@@ -167,7 +167,7 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
         kind: 'invoice',
         number: 'INV-0026',
         status: 'sent',
-        issueDate: daysAgo(20),
+        issueDate: getPastDate(20),
         overrides: { depositRequested: 1080, sourceQuoteId: cabinetQuote.id },
       }),
       paidInvoice,
@@ -175,7 +175,7 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
         kind: 'estimate',
         number: 'Q-0039',
         status: 'declined',
-        issueDate: daysAgo(30),
+        issueDate: getPastDate(30),
         customer: tom,
         work: [measureWork('preset-fence', 'Side fence')],
       }),
@@ -185,13 +185,13 @@ export function createSampleBusiness(today: CalendarDate): Partial<Collections> 
       createSamplePayment({
         documentId: cabinetQuote.id,
         amount: 1080,
-        date: daysAgo(32),
+        date: getPastDate(32),
         method: 'check',
       }),
       createSamplePayment({
         documentId: paidInvoice.id,
         amount: calculateTotals(paidInvoice).total,
-        date: daysAgo(18),
+        date: getPastDate(18),
         method: 'transfer',
       }),
     ],

@@ -1,8 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
 import { buildInvoice, buildLineItem, buildQuote } from '../support/builders';
-import { pressLabel, pressText, renderAppWithRecords } from '../support/screenDriver';
-import { openDocument } from '../support/openDocument';
+import {
+  pressLabel,
+  pressText,
+  renderAppWithRecords,
+  renderDocumentDetail,
+} from '../support/screenDriver';
 import { renderApp } from '../support/renderApp';
 
 defineFeature(loadFeature('test/acceptance/documents.feature'), test => {
@@ -26,7 +30,7 @@ defineFeature(loadFeature('test/acceptance/documents.feature'), test => {
       const lineItems = [first, second].map(description =>
         buildLineItem({ id: description, description }),
       );
-      return openDocument(buildQuote({ status: 'accepted', lineItems }));
+      return renderDocumentDetail(buildQuote({ status: 'accepted', lineItems }));
     });
 
     when(/^I tap "(.*)"$/, label => pressLabel(label));
@@ -45,7 +49,7 @@ defineFeature(loadFeature('test/acceptance/documents.feature'), test => {
   });
 
   test('Check 6: a draft quote cannot be converted', ({ given, then }) => {
-    given('a draft quote', () => openDocument(buildQuote()));
+    given('a draft quote', () => renderDocumentDetail(buildQuote()));
 
     then('Convert is offered neither on the screen nor in its menu', async () => {
       await screen.findByLabelText('Mark sent');

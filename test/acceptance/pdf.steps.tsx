@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
 import { buildLineItem, buildQuote } from '../support/builders';
-import { openDocument, pressButton } from '../support/openDocument';
+import { pressButton, renderDocumentDetail } from '../support/screenDriver';
 import type { RenderedApp } from '../support/renderApp';
 
 const QUOTE = buildQuote({
@@ -33,7 +33,7 @@ defineFeature(loadFeature('test/acceptance/pdf.feature'), test => {
     let app: RenderedApp;
 
     given('a quote with 3 terms clauses', async () => {
-      app = await openDocument(QUOTE);
+      app = await renderDocumentDetail(QUOTE);
     });
 
     when('the painter taps Preview', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Collections } from '../../src/shared/domain/collections';
 import type { Document } from '../../src/shared/domain/entities/document';
 import { buildBusiness, buildCustomer } from './builders';
@@ -18,6 +18,11 @@ export async function pressText(text: string | RegExp): Promise<void> {
 
 export async function pressLabel(label: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByLabelText(label));
+}
+
+/** Waits until the button is enabled, then presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function typeInto(label: string, text: string): Promise<void> {
@@ -43,6 +48,16 @@ export function renderAppWithRecords(records: Partial<Collections> = {}): Promis
         ...records,
       }),
   });
+}
+
+/** Launches the app with `document`, a business and a customer, and opens its detail screen. */
+export async function renderDocumentDetail(
+  document: Document,
+  records: Partial<Collections> = {},
+): Promise<RenderedApp> {
+  const app = await renderAppWithRecords({ documents: [document], ...records });
+  await pressButton(new RegExp(document.number));
+  return app;
 }
 
 /** Starts on the Documents tab. */

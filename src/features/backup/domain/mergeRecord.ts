@@ -36,7 +36,7 @@ const MONOTONIC_FIELD_MERGERS: {
  * The newer `updatedAt` wins. A tie goes to the backup, so that all phones converge, except
  * between unedited defaults, where this version of the app keeps its own.
  */
-export function isLocalWinner(
+export function shouldKeepLocal(
   local: Pick<Entity, 'updatedAt'>,
   remote: Pick<Entity, 'updatedAt'>,
 ): boolean {
@@ -52,7 +52,7 @@ export function mergeRecord<Name extends CollectionName>(
     return remote;
   }
   return {
-    ...(isLocalWinner(local, remote) ? local : remote),
+    ...(shouldKeepLocal(local, remote) ? local : remote),
     ...MONOTONIC_FIELD_MERGERS[collection]?.(local, remote),
   };
 }

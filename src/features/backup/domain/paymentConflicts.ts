@@ -1,6 +1,6 @@
 import type { DocumentSummary } from '../../../shared/domain/documentSummary';
 import type { Payment } from '../../../shared/domain/entities/payment';
-import { isLocalWinner, mergeRecord } from './mergeRecord';
+import { shouldKeepLocal, mergeRecord } from './mergeRecord';
 import type { RestoreSummary } from './restoreSummary';
 
 /** One side of a merge, before it. */
@@ -44,14 +44,14 @@ function findCurrencyChanges(
     if (!localDocument || localDocument.currency === remoteDocument.currency) {
       return [];
     }
-    const [winner, loser, payments] = isLocalWinner(localDocument, remoteDocument)
+    const [current, replaced, payments] = shouldKeepLocal(localDocument, remoteDocument)
       ? [localDocument, remoteDocument, remote.payments]
       : [remoteDocument, localDocument, local.payments];
     const hasPayment = payments.some(
-      ({ documentId }) => documentId === loser.id || documentId === loser.sourceQuoteId,
+      ({ documentId }) => documentId === replaced.id || documentId === replaced.sourceQuoteId,
     );
     return hasPayment
-      ? [{ number: winner.number, oldCurrency: loser.currency, newCurrency: winner.currency }]
+      ? [{ number: current.number, oldCurrency: replaced.currency, newCurrency: current.currency }]
       : [];
   });
 }

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { documentContentSchema, type Document } from '../../../shared/domain/entities/document';
 import { EPOCH } from '../../../shared/domain/entities/entity';
-import { isLocalWinner, mergeRecord } from './mergeRecord';
+import { shouldKeepLocal, mergeRecord } from './mergeRecord';
 
 const PRINTED_FIELDS = ['number', ...documentContentSchema.keyof().options] as const;
 
@@ -14,19 +14,19 @@ export interface ReplacedVersion {
 
 /**
  * The issued version that merging `local` and `remote` would discard. Editing an issued document
- * advances `revisedAt`, so a winner with other content and no later `revisedAt` is not its edit.
+ * advances `revisedAt`, so a version with other content and no later `revisedAt` is not its edit.
  */
 export function findReplacedVersion(local: Document, remote: Document): ReplacedVersion | null {
-  const wasLocal = !isLocalWinner(local, remote);
-  const loser = wasLocal ? local : remote;
+  const wasLocal = !shouldKeepLocal(local, remote);
+  const replaced = wasLocal ? local : remote;
   const current = mergeRecord('documents', local, remote);
   if (
-    loser.status === 'draft' ||
-    (current.revisedAt ?? EPOCH) > (loser.revisedAt ?? EPOCH) ||
-    PRINTED_FIELDS.every(field => dequal(current[field], loser[field]))
+    replaced.status === 'draft' ||
+    (current.revisedAt ?? EPOCH) > (replaced.revisedAt ?? EPOCH) ||
+    PRINTED_FIELDS.every(field => dequal(current[field], replaced[field]))
   ) {
     return null;
   }
-  const id = `${loser.id}-replaced-${Date.parse(loser.updatedAt)}`;
-  return { current, copy: { ...loser, id, deleted: true, sourceQuoteId: null }, wasLocal };
+  const id = `${replaced.id}-replaced-${Date.parse(replaced.updatedAt)}`;
+  return { current, copy: { ...replaced, id, deleted: true, sourceQuoteId: null }, wasLocal };
 }

@@ -17,7 +17,7 @@ function editCustomer({ store }: Phone) {
 }
 
 /** Resolves with the requests of one automatic check, made `delayMs` from now. */
-async function checkAfter(phone: Phone, delayMs: number) {
+async function runDelayedCheck(phone: Phone, delayMs: number) {
   phone.backend.requestLog.length = 0;
   phone.clock.advanceTime(delayMs);
   await createBackupIfDue(phone);
@@ -27,43 +27,43 @@ async function checkAfter(phone: Phone, delayMs: number) {
 test('nothing is uploaded before the first manual backup or restore', async () => {
   const phone = await createPhone({ customers: [buildCustomer()] });
 
-  expect(await checkAfter(phone, HOUR_MS)).toEqual([]);
+  expect(await runDelayedCheck(phone, HOUR_MS)).toEqual([]);
 });
 
 test('a change is uploaded an hour after the last backup, and not before', async () => {
   const phone = await createBackedUpPhone();
   await editCustomer(phone);
 
-  expect(await checkAfter(phone, HOUR_MS - 1)).toEqual([]);
-  expect(await checkAfter(phone, 1)).toEqual(['PUT /backup']);
+  expect(await runDelayedCheck(phone, HOUR_MS - 1)).toEqual([]);
+  expect(await runDelayedCheck(phone, 1)).toEqual(['PUT /backup']);
 });
 
 test('an unchanged store is not uploaded', async () => {
-  expect(await checkAfter(await createBackedUpPhone(), HOUR_MS)).toEqual([]);
+  expect(await runDelayedCheck(await createBackedUpPhone(), HOUR_MS)).toEqual([]);
 });
 
 test('a clock that was set back does not suspend backups', async () => {
   const phone = await createBackedUpPhone();
   await editCustomer(phone);
 
-  expect(await checkAfter(phone, -24 * HOUR_MS)).toEqual(['PUT /backup']);
+  expect(await runDelayedCheck(phone, -24 * HOUR_MS)).toEqual(['PUT /backup']);
 });
 
 test('a check while offline does not delay the backup after reconnecting', async () => {
   const phone = await createBackedUpPhone();
   await editCustomer(phone);
   phone.network.setOnline(false);
-  await checkAfter(phone, HOUR_MS);
+  await runDelayedCheck(phone, HOUR_MS);
   phone.network.setOnline(true);
 
-  expect(await checkAfter(phone, 0)).toEqual(['PUT /backup']);
+  expect(await runDelayedCheck(phone, 0)).toEqual(['PUT /backup']);
 });
 
 test('a restore is not uploaded back', async () => {
   const second = await createPhone({}, (await createBackedUpPhone()).backend);
   await restorePhone(second);
 
-  expect(await checkAfter(second, HOUR_MS)).toEqual([]);
+  expect(await runDelayedCheck(second, HOUR_MS)).toEqual([]);
 });
 
 test('what a phone had before its restore is uploaded', async () => {
@@ -71,7 +71,7 @@ test('what a phone had before its restore is uploaded', async () => {
   const second = await createPhone({ customers: [buildCustomer({ id: 'own' })] }, backend);
   await restorePhone(second);
 
-  expect(await checkAfter(second, 0)).toEqual(['PUT /backup']);
+  expect(await runDelayedCheck(second, 0)).toEqual(['PUT /backup']);
 });
 
 test('signing in to another account uploads nothing', async () => {
@@ -79,7 +79,7 @@ test('signing in to another account uploads nothing', async () => {
   await signInPhone(phone, 'other@example.com');
   await editCustomer(phone);
 
-  expect(await checkAfter(phone, HOUR_MS)).toEqual([]);
+  expect(await runDelayedCheck(phone, HOUR_MS)).toEqual([]);
 });
 
 test('returning to an account after using another uploads nothing', async () => {
@@ -89,7 +89,7 @@ test('returning to an account after using another uploads nothing', async () => 
   await createBackup(phone);
   await signInPhone(phone);
 
-  expect(await checkAfter(phone, HOUR_MS)).toEqual([]);
+  expect(await runDelayedCheck(phone, HOUR_MS)).toEqual([]);
 });
 
 test('a conflict is recorded and pauses automatic backups', async () => {
@@ -98,25 +98,25 @@ test('a conflict is recorded and pauses automatic backups', async () => {
   await restorePhone(second);
   await createBackup(second);
   await editCustomer(phone);
-  await checkAfter(phone, HOUR_MS);
+  await runDelayedCheck(phone, HOUR_MS);
 
   expect((await getMeta(phone)).hasConflict).toBe(true);
-  expect(await checkAfter(phone, HOUR_MS)).toEqual([]);
+  expect(await runDelayedCheck(phone, HOUR_MS)).toEqual([]);
 });
 
 test('failures are reported after a week, until a backup succeeds', async () => {
   const phone = await createBackedUpPhone();
   await editCustomer(phone);
   phone.network.faults.isFailing = true;
-  await checkAfter(phone, HOUR_MS);
+  await runDelayedCheck(phone, HOUR_MS);
 
-  await checkAfter(phone, 6 * 24 * HOUR_MS);
+  await runDelayedCheck(phone, 6 * 24 * HOUR_MS);
   expect(hasFailedForWeek(await getMeta(phone))).toBe(false);
 
-  await checkAfter(phone, 24 * HOUR_MS);
+  await runDelayedCheck(phone, 24 * HOUR_MS);
   expect(hasFailedForWeek(await getMeta(phone))).toBe(true);
 
   phone.network.faults.isFailing = false;
-  await checkAfter(phone, HOUR_MS);
+  await runDelayedCheck(phone, HOUR_MS);
   expect(hasFailedForWeek(await getMeta(phone))).toBe(false);
 });

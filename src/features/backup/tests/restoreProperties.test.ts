@@ -18,7 +18,7 @@ const quotes = fc.uniqueArray(
   { selector: quote => quote.id },
 );
 
-async function restoreOnto(local: ReturnType<typeof buildQuote>[], remote: typeof local) {
+async function restoreDocuments(local: ReturnType<typeof buildQuote>[], remote: typeof local) {
   const first = await createPhone({ documents: remote });
   await createBackup(first);
   const phone = await createPhone({ documents: local }, first.backend);
@@ -29,7 +29,7 @@ async function restoreOnto(local: ReturnType<typeof buildQuote>[], remote: typeo
 test('a restore drops no id', async () => {
   await fc.assert(
     fc.asyncProperty(quotes, quotes, async (local, remote) => {
-      const phone = await restoreOnto(local, remote);
+      const phone = await restoreDocuments(local, remote);
 
       expect(await phone.store.listDocumentIds()).toEqual(
         expect.arrayContaining(listIds([...local, ...remote])),
@@ -45,7 +45,7 @@ test('a second restore changes no record', async () => {
 
   await fc.assert(
     fc.asyncProperty(quotes, quotes, async (local, remote) => {
-      const phone = await restoreOnto(local, remote);
+      const phone = await restoreDocuments(local, remote);
       const recordsBefore = await readRecords(phone);
 
       await restorePhone(phone);

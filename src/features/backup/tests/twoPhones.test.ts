@@ -108,7 +108,11 @@ async function combineAndBackUp(phone: Phone) {
   }
 }
 
-async function interruptAt(phone: Phone, writeNumber: number, operation: () => Promise<unknown>) {
+async function interruptOperation(
+  phone: Phone,
+  writeNumber: number,
+  operation: () => Promise<unknown>,
+) {
   phone.storage.interruptAtWrite(writeNumber);
   await operation().catch((error: Error) => expect(error.message).toContain('injected failure'));
   Object.assign(phone, await relaunchPhone(phone));
@@ -157,9 +161,9 @@ const ACTIONS = {
   backUpAutomatically: createBackupIfDue,
   combine: combineAndBackUp,
   restore: restorePhone,
-  interruptBackup: (phone: Phone) => interruptAt(phone, 1, () => createBackup(phone)),
+  interruptBackup: (phone: Phone) => interruptOperation(phone, 1, () => createBackup(phone)),
   interruptRestore: (phone: Phone, _model: Model, selector: number) =>
-    interruptAt(phone, 1 + (selector % 4), () => restorePhone(phone)),
+    interruptOperation(phone, 1 + (selector % 4), () => restorePhone(phone)),
 };
 
 const steps = fc.array(

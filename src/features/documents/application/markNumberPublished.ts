@@ -2,7 +2,7 @@ import type { DocumentDependencies } from './DocumentDependencies';
 
 /**
  * Records that the document's PDF is leaving the app, so that a restore does not renumber it.
- * It is not an edit: sharing a draft must not beat a change made on another phone.
+ * It is not an edit: sharing a draft must not supersede a change made on another phone.
  */
 export function markNumberPublished(
   { store }: DocumentDependencies,

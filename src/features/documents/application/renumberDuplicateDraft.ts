@@ -2,7 +2,7 @@ import { allocateUniqueNumber } from './allocateUniqueNumber';
 import type { DocumentDependencies } from './DocumentDependencies';
 
 /**
- * Resolves with the document's number. It is not an edit: previewing a draft must not beat a
+ * Resolves with the document's number. It is not an edit: previewing a draft must not supersede a
  * change made on another phone.
  */
 export function renumberDuplicateDraft(

@@ -42,7 +42,7 @@ export function saveDocument(
     if (edited.status !== 'draft') {
       assertNoContentErrors(findMissingContent(content));
     }
-    // An unchanged document keeps its `updatedAt`, so that it cannot beat another phone's edit.
+    // An unchanged document keeps its `updatedAt`, so another phone's edit stays newer.
     if (edited !== document) {
       transaction.saveRecord('documents', edited);
     }

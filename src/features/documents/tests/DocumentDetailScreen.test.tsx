@@ -5,14 +5,14 @@ import {
   pressLabel,
   pressText,
   renderAppWithRecords,
+  renderDocumentDetail,
   typeInto,
 } from '../../../../test/support/screenDriver';
-import { openDocument } from '../../../../test/support/openDocument';
 
 const sentInvoice = buildInvoice({ status: 'sent' });
 
 test('Convert records a requested deposit that was received', async () => {
-  await openDocument(buildQuote({ status: 'accepted', depositRequested: 200 }));
+  await renderDocumentDetail(buildQuote({ status: 'accepted', depositRequested: 200 }));
 
   await pressLabel('Convert to invoice');
   await pressLabel('Yes, received');
@@ -23,7 +23,7 @@ test('Convert records a requested deposit that was received', async () => {
 });
 
 test('an overpayment gets a message and keeps the typed amount', async () => {
-  await openDocument(sentInvoice);
+  await renderDocumentDetail(sentInvoice);
   await pressLabel('Add payment');
 
   await typeInto('Amount', '500,01');
@@ -34,7 +34,7 @@ test('an overpayment gets a message and keeps the typed amount', async () => {
 });
 
 test('a failed payment write keeps the sheet and says so', async () => {
-  const { services } = await openDocument(sentInvoice);
+  const { services } = await renderDocumentDetail(sentInvoice);
   await pressLabel('Add payment');
   await typeInto('Amount', '120');
   services.storage.failAtWrite(1);
@@ -51,7 +51,7 @@ test('undoing Paid removes only the last payment', async () => {
     amount: 400,
     createdAt: '2027-02-01T12:00:00.000Z',
   });
-  await openDocument(sentInvoice, { payments: [remainder, buildPayment({ amount: 100 })] });
+  await renderDocumentDetail(sentInvoice, { payments: [remainder, buildPayment({ amount: 100 })] });
 
   await pressLabel('Undo paid');
   await pressLabel('Remove payment');
@@ -60,7 +60,7 @@ test('undoing Paid removes only the last payment', async () => {
 });
 
 test('deleting a document says what was paid', async () => {
-  await openDocument(sentInvoice, { payments: [buildPayment({ amount: 100 })] });
+  await renderDocumentDetail(sentInvoice, { payments: [buildPayment({ amount: 100 })] });
 
   await pressLabel('More actions');
   await pressText('Delete');
@@ -69,7 +69,7 @@ test('deleting a document says what was paid', async () => {
 });
 
 test('editing an accepted quote asks first', async () => {
-  await openDocument(buildQuote({ status: 'accepted' }));
+  await renderDocumentDetail(buildQuote({ status: 'accepted' }));
 
   await pressLabel('Edit');
 
@@ -77,7 +77,7 @@ test('editing an accepted quote asks first', async () => {
 });
 
 test('a double tap on Duplicate makes one copy', async () => {
-  const app = await openDocument(buildQuote());
+  const app = await renderDocumentDetail(buildQuote());
   const button = await screen.findByLabelText('Duplicate');
 
   fireEvent.press(button);

@@ -4,7 +4,7 @@ import { act, render, screen, userEvent, waitFor } from '@testing-library/react-
 import { ErrorBoundary } from 'react-error-boundary';
 import { createFakeServices } from '../../../../dev/standIns/createFakeServices';
 import { buildBusiness, buildInvoice, buildQuote } from '../../../../test/support/builders';
-import { openDocument, pressButton } from '../../../../test/support/openDocument';
+import { pressButton, renderDocumentDetail } from '../../../../test/support/screenDriver';
 import type { RenderedApp } from '../../../../test/support/renderApp';
 import { writeRecords } from '../../../../test/support/store';
 import { openAppStore } from '../../../app/bootstrap/openAppStore';
@@ -12,8 +12,8 @@ import { DependenciesProvider } from '../../../app/providers/DependenciesProvide
 import type { RootStackParamList } from '../../../shared/ui/routes';
 import { DocumentPreviewScreen } from '../screens/DocumentPreviewScreen';
 
-async function openPreview(...parameters: Parameters<typeof openDocument>) {
-  const app = await openDocument(...parameters);
+async function openPreview(...parameters: Parameters<typeof renderDocumentDetail>) {
+  const app = await renderDocumentDetail(...parameters);
   await pressButton('Preview');
   return app;
 }
@@ -39,7 +39,7 @@ test('a draft whose number another document holds is renumbered before its PDF i
 
 describe('a PDF failure', () => {
   test('offers Retry, which shows the PDF', async () => {
-    const { services } = await openDocument(buildQuote());
+    const { services } = await renderDocumentDetail(buildQuote());
     services.pdfRenderer.faults.isFailing = true;
     await pressButton('Preview');
     await screen.findByText("The PDF couldn't be made");
@@ -51,7 +51,7 @@ describe('a PDF failure', () => {
   });
 
   test('in the viewer renders the PDF again on Retry', async () => {
-    const { services } = await openDocument(buildQuote());
+    const { services } = await renderDocumentDetail(buildQuote());
     jest.spyOn(services.files, 'readFile').mockRejectedValueOnce(new Error('corrupt file'));
     await pressButton('Preview');
 
@@ -166,7 +166,7 @@ test('sharing a sent document asks nothing', async () => {
 });
 
 test('the actions wait until the viewer has loaded', async () => {
-  const { services } = await openDocument(buildQuote());
+  const { services } = await renderDocumentDetail(buildQuote());
   let finishLoad = (_contents: string) => {};
   jest
     .spyOn(services.files, 'readFile')

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildBusiness, buildInvoice, buildPayment } from '../../../../test/support/builders';
-import { openDocument, pressButton } from '../../../../test/support/openDocument';
+import { pressButton, renderDocumentDetail } from '../../../../test/support/screenDriver';
 
 const OVERDUE_INVOICE = buildInvoice({ status: 'sent' });
 
 test('Remind shares the message and a PDF with the same balance', async () => {
-  const { services } = await openDocument(OVERDUE_INVOICE, { payments: [buildPayment()] });
+  const { services } = await renderDocumentDetail(OVERDUE_INVOICE, { payments: [buildPayment()] });
 
   await pressButton('Remind');
 
@@ -18,7 +18,7 @@ test('Remind shares the message and a PDF with the same balance', async () => {
 });
 
 test('a reminder whose PDF fails says so', async () => {
-  const { services } = await openDocument(OVERDUE_INVOICE);
+  const { services } = await renderDocumentDetail(OVERDUE_INVOICE);
   services.pdfRenderer.faults.isFailing = true;
 
   await pressButton('Remind');
@@ -27,7 +27,7 @@ test('a reminder whose PDF fails says so', async () => {
 });
 
 test('a reminder without a business name asks for the name', async () => {
-  const { services } = await openDocument(OVERDUE_INVOICE, {
+  const { services } = await renderDocumentDetail(OVERDUE_INVOICE, {
     business: [buildBusiness({ name: '' })],
   });
 

@@ -6,7 +6,7 @@ import {
   buildQuote,
 } from '../../../../test/support/builders';
 import { html } from '../domain/template/html';
-import { renderHtml, renderText } from './renderHelpers';
+import { renderHtml, renderPlainText } from './documentRendering';
 
 describe('escaping', () => {
   test('a string in nested templates is escaped once', () => {
@@ -61,7 +61,7 @@ describe('header', () => {
       taxId: '12-3456789',
     });
 
-    expect(await renderText(buildQuote(), { business: [business] })).toContain(
+    expect(await renderPlainText(buildQuote(), { business: [business] })).toContain(
       'True Line Painting 204 Mill Street, Springfield 555-0142 · office@example.com License 4471 Tax ID 12-3456789',
     );
   });
@@ -69,25 +69,25 @@ describe('header', () => {
   test('a tax id that names its kind gets no second label', async () => {
     const business = [buildBusiness({ taxId: 'ABN 51 824 753 556' })];
 
-    expect(await renderText(buildQuote(), { business })).toContain(
+    expect(await renderPlainText(buildQuote(), { business })).toContain(
       'Springfield ABN 51 824 753 556',
     );
   });
 
   test('a quote shows its number and dates', async () => {
-    expect(await renderText(buildQuote())).toContain(
+    expect(await renderPlainText(buildQuote())).toContain(
       'Quote Q-0001 Issued Jan 5, 2027 Valid until Feb 4, 2027',
     );
   });
 
   test('an estimate is titled Estimate', async () => {
-    expect(await renderText(buildQuote({ isEstimate: true }))).toContain('Estimate Q-0001');
+    expect(await renderPlainText(buildQuote({ isEstimate: true }))).toContain('Estimate Q-0001');
   });
 
   test('an invoice has the title from the settings', async () => {
     const business = [buildBusiness({ invoiceTitle: 'Tax Invoice' })];
 
-    expect(await renderText(buildInvoice(), { business })).toContain(
+    expect(await renderPlainText(buildInvoice(), { business })).toContain(
       'Tax Invoice INV-0001 Issued Jan 5, 2027 Due Jan 19, 2027',
     );
   });
@@ -95,11 +95,13 @@ describe('header', () => {
   test('an invoice names its source quote', async () => {
     const invoice = buildInvoice({ sourceQuoteId: 'quote-1' });
 
-    expect(await renderText(invoice, { documents: [buildQuote()] })).toContain('From quote Q-0001');
+    expect(await renderPlainText(invoice, { documents: [buildQuote()] })).toContain(
+      'From quote Q-0001',
+    );
   });
 
   test('a draft shows the current customer', async () => {
-    expect(await renderText(buildQuote())).toContain(
+    expect(await renderPlainText(buildQuote())).toContain(
       'Prepared for Dana Whitfield 90 Quarry Road, Springfield Service address 18 Alder Court',
     );
   });
@@ -107,7 +109,7 @@ describe('header', () => {
   test('a sent document shows the customer as they were', async () => {
     const customerSnapshot = { name: 'Dana Brooks', billingAddress: '1 Old Road' };
 
-    expect(await renderText(buildInvoice({ status: 'sent', customerSnapshot }))).toContain(
+    expect(await renderPlainText(buildInvoice({ status: 'sent', customerSnapshot }))).toContain(
       'Bill to Dana Brooks 1 Old Road',
     );
   });
@@ -120,29 +122,31 @@ describe('closing', () => {
       { clauseId: null, title: 'Pets?', body: 'Keep them out.' },
     ];
 
-    expect(await renderText(buildQuote({ terms }))).toContain(
+    expect(await renderPlainText(buildQuote({ terms }))).toContain(
       'Terms Scope. Walls only. Pets? Keep them out.',
     );
   });
 
   test('a quote has a signature line', async () => {
-    expect(await renderText(buildQuote())).toContain("Accepted by (customer's signature) Date");
+    expect(await renderPlainText(buildQuote())).toContain(
+      "Accepted by (customer's signature) Date",
+    );
   });
 
   test('a quote with clauses ends in one signature line', async () => {
     const terms = ['Scope', 'Access'].map(title => ({ clauseId: null, title, body: 'Agreed.' }));
 
-    expect(await renderText(buildQuote({ terms }))).toMatch(
+    expect(await renderPlainText(buildQuote({ terms }))).toMatch(
       /Scope\. Agreed\. Access\. Agreed\. Accepted by \(customer's signature\) Date$/,
     );
   });
 
   test('an invoice has no signature line', async () => {
-    expect(await renderText(buildInvoice())).not.toContain('signature');
+    expect(await renderPlainText(buildInvoice())).not.toContain('signature');
   });
 
   test('empty parts have no heading', async () => {
-    expect(await renderText(buildQuote({ serviceAddress: '' }))).not.toMatch(
+    expect(await renderPlainText(buildQuote({ serviceAddress: '' }))).not.toMatch(
       /Service address|Notes|Terms|How to pay|Payments/,
     );
   });

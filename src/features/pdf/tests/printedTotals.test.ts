@@ -4,7 +4,7 @@ import {
   buildPayment,
   buildQuote,
 } from '../../../../test/support/builders';
-import { loadPrintedDocument, renderText } from './renderHelpers';
+import { loadPrintedDocument, renderPlainText } from './documentRendering';
 
 async function listTotals(...parameters: Parameters<typeof loadPrintedDocument>) {
   const { totalRows } = await loadPrintedDocument(...parameters);
@@ -61,7 +61,7 @@ test("an invoice lists its quote's deposit and its own payments, without their n
   ];
   const invoice = buildInvoice({ sourceQuoteId: 'quote-1' });
 
-  expect(await renderText(invoice, { documents: [buildQuote()], payments })).toMatch(
+  expect(await renderPlainText(invoice, { documents: [buildQuote()], payments })).toMatch(
     /Payments received Jan 6, 2027 · Check \$200\.00 Jan 20, 2027 · Cash \$50\.00$/,
   );
 });
@@ -73,19 +73,19 @@ describe('a sent invoice', () => {
   const fullyPaid = { business, payments: [buildPayment({ amount: 500 })] };
 
   test('leads with its balance, and has no Paid mark, while partly paid', async () => {
-    expect(await renderText(invoice, partlyPaid)).toContain('Balance due $400.00 Description');
+    expect(await renderPlainText(invoice, partlyPaid)).toContain('Balance due $400.00 Description');
   });
 
   test('says how to pay while partly paid', async () => {
-    expect(await renderText(invoice, partlyPaid)).toContain('How to pay Checks to True Line.');
+    expect(await renderPlainText(invoice, partlyPaid)).toContain('How to pay Checks to True Line.');
   });
 
   test('has a Paid mark when paid', async () => {
-    expect(await renderText(invoice, fullyPaid)).toContain('Total $500.00 Paid Description');
+    expect(await renderPlainText(invoice, fullyPaid)).toContain('Total $500.00 Paid Description');
   });
 
   test('is a receipt without payment instructions when paid', async () => {
-    expect(await renderText(invoice, fullyPaid)).toMatch(
+    expect(await renderPlainText(invoice, fullyPaid)).toMatch(
       /Balance due \$0\.00 Payments received .* Receipt Paid in full\. Thank you for your business\.$/,
     );
   });

@@ -3,30 +3,30 @@ import { buildRoomQuote } from '../../../../test/support/pdfSamples';
 import { DEFAULT_RATES } from '../../../shared/domain/entities/rates';
 import { createMeasuredSection } from '../../estimating/domain/createSection';
 import { getBuiltInPreset } from '../../presets/domain/builtInPresets';
-import { renderHtml, renderText } from './renderHelpers';
+import { renderHtml, renderPlainText } from './documentRendering';
 
 const ROOMS = ['Bedroom', 'Hall'];
 
 test('itemized shows section subtotals and the figures of each line', async () => {
-  expect(await renderText(buildRoomQuote(ROOMS))).toContain(
+  expect(await renderPlainText(buildRoomQuote(ROOMS))).toContain(
     'Description Quantity Price Amount Bedroom $750.00 Protect, patch and sand 2 h $50.00 $100.00 Paint walls, 2 coats 5 h $60.00 $300.00',
   );
 });
 
 test('a paint line shows product, color and sheen', async () => {
-  expect(await renderText(buildRoomQuote(ROOMS))).toContain(
+  expect(await renderPlainText(buildRoomQuote(ROOMS))).toContain(
     'Wall paint Duration Home, Sea Salt, eggshell 2.25 gal',
   );
 });
 
 test('section totals lists the work with an amount for each section', async () => {
-  expect(await renderText(buildRoomQuote(ROOMS, { priceDisplay: 'sectionTotals' }))).toContain(
+  expect(await renderPlainText(buildRoomQuote(ROOMS, { priceDisplay: 'sectionTotals' }))).toContain(
     'Description Amount Bedroom $750.00 Protect, patch and sand Paint walls, 2 coats',
   );
 });
 
 test('one total lists the work without section amounts', async () => {
-  expect(await renderText(buildRoomQuote(ROOMS, { priceDisplay: 'oneTotal' }))).toContain(
+  expect(await renderPlainText(buildRoomQuote(ROOMS, { priceDisplay: 'oneTotal' }))).toContain(
     'Description Bedroom Protect, patch and sand Paint walls, 2 coats',
   );
 });
@@ -44,13 +44,15 @@ test('lines outside the sections get a heading and a subtotal of their own', asy
   const quote = buildRoomQuote(['Bedroom'], { priceDisplay: 'sectionTotals' });
   const lineItems = [buildLineItem({ description: 'Shed' }), ...quote.lineItems];
 
-  expect(await renderText({ ...quote, lineItems })).toContain('filler Other work $500.00 Shed');
+  expect(await renderPlainText({ ...quote, lineItems })).toContain(
+    'filler Other work $500.00 Shed',
+  );
 });
 
 test('an empty section is left out', async () => {
   const quote = buildQuote({ sections: [{ id: 'attic', name: 'Attic', measurement: null }] });
 
-  expect(await renderText(quote)).toContain('Amount Paint walls');
+  expect(await renderPlainText(quote)).toContain('Amount Paint walls');
 });
 
 describe('the mark on non-taxable lines', () => {
@@ -59,19 +61,21 @@ describe('the mark on non-taxable lines', () => {
   test('is printed where taxed and untaxed lines are mixed', async () => {
     const quote = buildQuote({ taxRate: 8, lineItems: [buildLineItem(), permit] });
 
-    expect(await renderText(quote)).toContain('Paint walls 10 h $50.00 $500.00 Permit Not taxed');
+    expect(await renderPlainText(quote)).toContain(
+      'Paint walls 10 h $50.00 $500.00 Permit Not taxed',
+    );
   });
 
   test('is left out when no line is taxable', async () => {
     const quote = buildQuote({ taxRate: 8, lineItems: [permit] });
 
-    expect(await renderText(quote)).not.toContain('Not taxed');
+    expect(await renderPlainText(quote)).not.toContain('Not taxed');
   });
 
   test('is left out at a tax rate of 0', async () => {
     const quote = buildQuote({ taxRate: 0, lineItems: [buildLineItem(), permit] });
 
-    expect(await renderText(quote)).not.toContain('Not taxed');
+    expect(await renderPlainText(quote)).not.toContain('Not taxed');
   });
 });
 
@@ -89,7 +93,7 @@ test.each([
     });
 
     expect(
-      await renderText(buildQuote({ sections: [section], lineItems, priceDisplay })),
+      await renderPlainText(buildQuote({ sections: [section], lineItems, priceDisplay })),
     ).toContain(expected);
   },
 );

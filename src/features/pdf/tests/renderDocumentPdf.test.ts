@@ -2,7 +2,7 @@ import { createStandIns } from '../../../../dev/standIns/createStandIns';
 import { buildBusiness, buildQuote } from '../../../../test/support/builders';
 import type { Business } from '../../../shared/domain/entities/business';
 import { renderDocumentPdf } from '../application/renderDocumentPdf';
-import { loadPrintedDocument } from './renderHelpers';
+import { loadPrintedDocument } from './documentRendering';
 
 async function renderRequest(overrides: Partial<Business>, storedFileName?: string) {
   const standIns = createStandIns();

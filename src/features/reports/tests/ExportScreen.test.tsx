@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildInvoice, buildPayment } from '../../../../test/support/builders';
-import { renderAppWithRecords } from '../../../../test/support/screenDriver';
-import { pressButton } from '../../../../test/support/openDocument';
+import { pressButton, renderAppWithRecords } from '../../../../test/support/screenDriver';
 
 /** Opens on March 2027, with an invoice and a payment in January. */
 async function openExport() {

@@ -6,13 +6,13 @@ import { refreshEntitlement } from '../application/refreshEntitlement';
 export function useEntitlementRefresh(): void {
   const dependencies = useDependencies();
   useEffect(() => {
-    function refresh(isForeground: boolean): void {
+    function handleLifecycleChange(isForeground: boolean): void {
       if (isForeground) {
         // An unreachable app store is normal on a job site; the cached entitlement stands.
         refreshEntitlement(dependencies).catch(() => undefined);
       }
     }
-    refresh(true);
-    return dependencies.lifecycle.subscribe(refresh);
+    handleLifecycleChange(true);
+    return dependencies.lifecycle.subscribe(handleLifecycleChange);
   }, [dependencies]);
 }

@@ -4,7 +4,7 @@ import { BUILT_IN_CLAUSES } from '../domain/builtInClauses';
 
 const scope = BUILT_IN_CLAUSES[0]!;
 
-async function restoreOver(clause: typeof scope) {
+async function restoreClause(clause: typeof scope) {
   const { store } = await createTestDependencies({ clauses: [clause] });
   await restoreDefaultRecords(store, 'clauses', BUILT_IN_CLAUSES);
   return store.getRecord('clauses', clause.id);
@@ -19,15 +19,15 @@ test.each(BUILT_IN_CLAUSES)('$title has two to four sentences', ({ body }) => {
 });
 
 test('restoring defaults resets an edited clause', async () => {
-  expect((await restoreOver({ ...scope, title: 'Edited' })).title).toBe('Scope');
+  expect((await restoreClause({ ...scope, title: 'Edited' })).title).toBe('Scope');
 });
 
 test('restoring defaults brings back a deleted clause', async () => {
-  expect((await restoreOver({ ...scope, deleted: true })).deleted).toBe(false);
+  expect((await restoreClause({ ...scope, deleted: true })).deleted).toBe(false);
 });
 
 test("restoring defaults leaves the painter's own clause alone", async () => {
-  expect((await restoreOver({ ...scope, id: 'own', title: 'Parking', builtIn: false })).title).toBe(
-    'Parking',
-  );
+  expect(
+    (await restoreClause({ ...scope, id: 'own', title: 'Parking', builtIn: false })).title,
+  ).toBe('Parking');
 });

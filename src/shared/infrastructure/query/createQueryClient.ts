@@ -10,7 +10,7 @@ export function createQueryClient(store: RecordStore): QueryClient {
         networkMode: 'always',
         retry: false,
         staleTime: Infinity,
-        // The store has its own cache. A query without observers could only hand a form old data.
+        // The store has its own cache. A query without observers would give a form stale data.
         gcTime: 0,
         // Comparing thousands of rows costs more than it saves: unchanged records keep identity.
         structuralSharing: false,

@@ -50,7 +50,7 @@ async function prepareWrite(
   const records: Map<string, Entity> = await cache.getCollection(write.collection);
   const previous = records.get(write.record.id);
   if (write.isEdit && dequal(previous, { ...write.record, updatedAt: previous?.updatedAt })) {
-    // Saving without a change must not beat a real edit from another phone.
+    // Saving without a change must not supersede an edit from another phone.
     return null;
   }
   const { updatedAt } = stampRecord<Entity>(write, previous, now);

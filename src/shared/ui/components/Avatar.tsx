@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
@@ -8,27 +7,10 @@ function getInitials(name: string): string {
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 }
 
-interface AvatarProps {
-  name: string;
-  size?: 'medium' | 'large';
-}
-
-export function Avatar({ name, size = 'medium' }: AvatarProps): ReactElement {
-  const isLarge = size === 'large';
+export function Avatar({ name }: { name: string }): ReactElement {
   return (
-    <View
-      aria-hidden
-      className={clsx(
-        'items-center justify-center rounded-full bg-accent',
-        isLarge ? 'h-16 w-16' : 'h-10 w-10',
-      )}
-    >
-      <Text
-        variant={isLarge ? 'heading' : 'label'}
-        weight="bold"
-        tone="accent"
-        allowFontScaling={false}
-      >
+    <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-accent">
+      <Text variant="label" weight="bold" tone="accent" allowFontScaling={false}>
         {getInitials(name)}
       </Text>
     </View>

@@ -75,7 +75,6 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Pinned above the keyboard and the home indicator. Its children are stacked. */
   bottomBar?: ReactNode;
   scrollRef?: ScrollRef;
-  testID?: string;
   children: ReactNode;
 }
 
@@ -83,7 +82,6 @@ export function Screen({
   body = 'scroll',
   bottomBar,
   scrollRef,
-  testID,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -100,7 +98,6 @@ export function Screen({
       style={styles.container}
     >
       <View
-        testID={testID}
         className="flex-1 bg-background"
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >

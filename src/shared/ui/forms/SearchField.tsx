@@ -13,7 +13,6 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChange: (value: string) => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField({
@@ -21,7 +20,6 @@ export function SearchField({
   placeholder = label,
   value,
   onChange,
-  autoFocus,
 }: SearchFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -36,7 +34,6 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

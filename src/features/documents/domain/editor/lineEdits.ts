@@ -6,7 +6,11 @@ import { copyPaintToMatchingLines } from './paintDetails';
 
 // Every edit keeps the identity of the lines that it does not change, so that they skip rendering.
 
-export function insertAt<Element>(array: Element[], index: number, element: Element): Element[] {
+export function insertElement<Element>(
+  array: Element[],
+  index: number,
+  element: Element,
+): Element[] {
   return [...array.slice(0, index), element, ...array.slice(index)];
 }
 
@@ -44,7 +48,7 @@ export function restoreLine(lists: EditorLists, line: LineItem, index: number): 
   const restoredLine = hasSection ? line : { ...line, sectionId: null };
   return sortLinesBySection({
     ...lists,
-    lineItems: insertAt(lists.lineItems, index, restoredLine),
+    lineItems: insertElement(lists.lineItems, index, restoredLine),
   });
 }
 

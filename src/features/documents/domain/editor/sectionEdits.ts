@@ -3,7 +3,7 @@ import type { Section } from '../../../../shared/domain/entities/document';
 import type { LineItem } from '../../../../shared/domain/entities/lineItem';
 import { textField } from '../../../../shared/domain/formFields';
 import type { EditorLists } from './editorValues';
-import { insertAt, sortLinesBySection } from './lineEdits';
+import { insertElement, sortLinesBySection } from './lineEdits';
 
 export interface SectionGroup {
   section: Section;
@@ -33,7 +33,7 @@ export function removeSection(lists: EditorLists, sectionId: string): EditorList
 export function putSection(lists: EditorLists, group: SectionGroup, index: number): EditorLists {
   const { sections, lineItems, terms } = removeSection(lists, group.section.id);
   return sortLinesBySection({
-    sections: insertAt(sections, index, group.section),
+    sections: insertElement(sections, index, group.section),
     lineItems: [...lineItems, ...group.lineItems],
     terms,
   });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { TermsClause, TermsSnapshot } from '../../../../shared/domain/entities/clause';
 import { textField } from '../../../../shared/domain/formFields';
-import { insertAt } from './lineEdits';
+import { insertElement } from './lineEdits';
 
 export const termFieldsSchema = z.object({ title: z.string(), body: z.string() });
 
@@ -49,5 +49,5 @@ export function restoreTerm(
   index: number,
 ): TermsSnapshot[] {
   const otherTerms = terms.filter(({ clauseId }) => !clauseId || clauseId !== term.clauseId);
-  return insertAt(otherTerms, index, term);
+  return insertElement(otherTerms, index, term);
 }

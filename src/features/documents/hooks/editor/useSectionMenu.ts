@@ -36,7 +36,7 @@ export function useSectionMenu(
       const group = getSectionGroup(listsRef.current, section);
       const index = findSectionIndex(listsRef.current, section.id);
 
-      function moveTo(targetIndex: number): void {
+      function moveSection(targetIndex: number): void {
         setLists(lists => putSection(lists, group, targetIndex));
       }
 
@@ -53,7 +53,7 @@ export function useSectionMenu(
       function deleteSection(): void {
         setLists(lists => removeSection(lists, section.id));
         showToast(`Deleted ${section.name}`, {
-          action: { label: 'Undo', onPress: () => moveTo(index) },
+          action: { label: 'Undo', onPress: () => moveSection(index) },
         });
       }
 
@@ -70,11 +70,11 @@ export function useSectionMenu(
           onPress: () => setSheet({ type: 'renameSection', group }),
         },
         { label: 'Duplicate', icon: Copy, onPress: addCopy },
-        index > 0 && { label: 'Move up', icon: ArrowUp, onPress: () => moveTo(index - 1) },
+        index > 0 && { label: 'Move up', icon: ArrowUp, onPress: () => moveSection(index - 1) },
         index < sections.length - 1 && {
           label: 'Move down',
           icon: ArrowDown,
-          onPress: () => moveTo(index + 1),
+          onPress: () => moveSection(index + 1),
         },
         { label: 'Delete section', icon: Trash, isDestructive: true, onPress: deleteSection },
       ];

@@ -56,11 +56,11 @@ test('aborts a request after 20 seconds', async () => {
 test('time in the background does not count towards the timeout', async () => {
   jest.useFakeTimers();
   const lifecycle = new FakeLifecycle();
-  const respondLate = () =>
+  const fetchWithDelay = () =>
     new Promise<Response>(resolve =>
       setTimeout(() => resolve(Response.json({ status: 'ok' })), 61_000),
     );
-  const result = getHealth(respondLate, new FakeNetwork(), lifecycle);
+  const result = getHealth(fetchWithDelay, new FakeNetwork(), lifecycle);
   await jest.advanceTimersByTimeAsync(0);
 
   lifecycle.setForeground(false);

@@ -28,7 +28,10 @@ export async function renderHtml(document: Document, records?: RelatedRecords): 
 }
 
 /** The text of the page's body, with each tag and run of whitespace as one space. */
-export async function renderText(document: Document, records?: RelatedRecords): Promise<string> {
+export async function renderPlainText(
+  document: Document,
+  records?: RelatedRecords,
+): Promise<string> {
   const html = await renderHtml(document, records);
   return unescape(html.slice(html.indexOf('<body>')).replace(/(\s|<[^>]*>)+/g, ' ')).trim();
 }
