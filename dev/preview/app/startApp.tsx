@@ -1,4 +1,5 @@
 import './patchTextInputState';
+import './preventClippedScrolling';
 import type { Root } from 'react-dom/client';
 import { z } from 'zod';
 import { App } from '../../../src/app/App';

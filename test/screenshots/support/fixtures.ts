@@ -24,8 +24,10 @@ interface Fixtures {
 }
 
 async function emulatePhone(page: Page, session: CDPSession, phone: Phone): Promise<void> {
-  await page.setViewportSize(phone.viewport);
+  // Insets first: a browser reports no layout change for padding alone.
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+  await waitForStableDom(page);
+  await page.setViewportSize(phone.viewport);
 }
 
 async function checkAccessibility(page: Page, stateName: string): Promise<void> {

@@ -48,6 +48,7 @@ function CustomerDetail({ customer, items }: CustomerDetailProps): ReactElement 
       bottomBar={<Button label="New quote" icon={Plus} onPress={createQuote} />}
     >
       <DocumentList
+        isCustomerShown={false}
         items={liveItems}
         header={
           <CustomerHeader

@@ -11,7 +11,6 @@ import {
   EmptyState,
   IconButton,
   ListGroup,
-  ListRow,
   Notice,
   QueryView,
   Screen,
@@ -19,6 +18,7 @@ import {
   useAction,
   useDialog,
 } from '../../../shared/ui';
+import { ClauseRow } from '../components/ClauseRow';
 import { BUILT_IN_CLAUSES } from '../domain/builtInClauses';
 import { groupClausesByTopic, TOPIC_LABELS } from '../domain/topics';
 
@@ -79,12 +79,9 @@ export function TermsScreen(): ReactElement {
                 <Section key={group.topic} title={TOPIC_LABELS[group.topic]}>
                   <ListGroup>
                     {group.clauses.map(clause => (
-                      <ListRow
+                      <ClauseRow
                         key={clause.id}
-                        title={clause.title}
-                        subtitle={clause.body}
-                        accessibilityLabel={clause.title}
-                        hasChevron
+                        clause={clause}
                         onPress={() => openEditor(clause.id)}
                       />
                     ))}

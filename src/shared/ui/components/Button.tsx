@@ -104,8 +104,8 @@ export function Button({
       iconSize={18}
       tone={tone}
       className={clsx(
-        'flex-row gap-2 rounded-[14px] py-2',
-        isCompact ? 'min-h-[44px] px-3' : 'min-h-[52px] px-4',
+        'flex-row gap-2 rounded-[14px] px-3 py-2',
+        isCompact ? 'min-h-[44px]' : 'min-h-[52px]',
         variantClassName,
         className,
       )}

@@ -48,6 +48,9 @@ export function GroupedList<Item extends { id: string }>({
     );
   }
 
+  if (items.length === 0 && !header) {
+    return <View className="flex-1 px-5">{emptyState}</View>;
+  }
   return (
     <FlashList
       data={items}

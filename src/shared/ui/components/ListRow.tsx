@@ -7,8 +7,11 @@ import type { Tone } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Below this window width, in points at the current text scale, the value moves under the title. */
-const MIN_INLINE_WIDTH = 280;
+/** In points at the default text size. In a narrower window the value moves under the title. */
+function getMinInlineWidth(value = ''): number {
+  const isLongValue = value.length > 9;
+  return isLongValue ? 350 : 280;
+}
 
 interface ListRowProps {
   title: string;
@@ -52,7 +55,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { handlePress } = usePendingPress(onPress);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = width / fontScale < getMinInlineWidth(value);
   const rowClassName = clsx(
     'min-h-[52px] flex-1 flex-row items-center gap-3 py-3 pl-4',
     !trailing && 'pr-4',
@@ -73,7 +76,14 @@ export function ListRow({
           ) : null}
         </View>
         {value || accessory ? (
-          <View className={clsx('gap-0.5', isStacked ? 'items-start' : 'max-w-[60%] items-end')}>
+          <View
+            className={clsx(
+              'gap-0.5',
+              isStacked
+                ? 'flex-row flex-wrap items-center justify-between'
+                : 'max-w-[60%] items-end',
+            )}
+          >
             {value ? <Text variant="amount">{value}</Text> : null}
             {accessory}
           </View>

@@ -10,6 +10,7 @@ import { DocumentRow } from './DocumentRow';
 interface DocumentListProps {
   /** Newest first. */
   items: readonly DocumentListItem[];
+  isCustomerShown?: boolean;
   header?: ReactElement;
   emptyState: ReactElement;
 }
@@ -19,7 +20,10 @@ function getIssueMonth(item: DocumentListItem): string {
 }
 
 /** Documents by month of issue. A row opens the document. */
-export function DocumentList(props: DocumentListProps): ReactElement {
+export function DocumentList({
+  isCustomerShown = true,
+  ...listProps
+}: DocumentListProps): ReactElement {
   const navigation = useNavigation();
   const { locale } = useDependencies();
   const today = useToday();
@@ -35,10 +39,17 @@ export function DocumentList(props: DocumentListProps): ReactElement {
 
   return (
     <GroupedList
-      {...props}
+      {...listProps}
       getGroup={getIssueMonth}
       formatGroup={formatMonth}
-      renderRow={item => <DocumentRow item={item} today={today} onOpen={openDocument} />}
+      renderRow={item => (
+        <DocumentRow
+          item={item}
+          today={today}
+          isCustomerShown={isCustomerShown}
+          onOpen={openDocument}
+        />
+      )}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { CalendarDate } from '../../domain/calendarDate';
 import {
   describeDocumentDate,
   getDisplayStatus,
+  getDocumentTitle,
   type DocumentListItem,
 } from '../../domain/documentStatus';
 import { formatMoney } from '../../domain/money';
@@ -13,21 +14,27 @@ import { StatusBadge } from './StatusBadge';
 interface DocumentRowProps {
   item: DocumentListItem;
   today: CalendarDate;
+  /** On a customer's own page, the row is titled by the document instead. */
+  isCustomerShown: boolean;
   onOpen: (documentId: string) => void;
 }
 
 export const DocumentRow = memo(function DocumentRowContent({
   item,
   today,
+  isCustomerShown,
   onOpen,
 }: DocumentRowProps) {
   const { locale } = useDependencies();
+  const date = describeDocumentDate(item, today, locale);
+  const text = isCustomerShown
+    ? { title: item.customerName ?? 'No customer yet', subtitle: `${item.number} · ${date}` }
+    : { title: `${getDocumentTitle(item)} ${item.number}`, subtitle: date };
   return (
     <ListRow
+      {...text}
       testID="document-row"
-      title={item.customerName ?? 'No customer yet'}
       titleTone={item.customerName === null ? 'muted' : 'default'}
-      subtitle={`${item.number} · ${describeDocumentDate(item, today, locale)}`}
       value={formatMoney(item.total, item.currency, locale)}
       accessory={<StatusBadge status={getDisplayStatus(item, today)} />}
       onPress={() => onOpen(item.id)}

@@ -60,7 +60,7 @@ function Dialog({ request }: { request: DialogRequest }): ReactElement {
 
   return (
     <Overlay onRequestClose={cancel}>
-      <View className="flex-1 items-center justify-center px-6 py-16">
+      <View className="flex-1 items-center justify-center px-5 py-12">
         <Pressable
           aria-hidden
           tabIndex={-1}

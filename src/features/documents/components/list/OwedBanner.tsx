@@ -82,7 +82,7 @@ export function OwedBanner({ items, isLoading, onFilter }: OwedBannerProps): Rea
         )}
       </View>
       <View className="h-px bg-primary-foreground opacity-30" />
-      <View className="flex-row flex-wrap gap-x-6">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <BannerLink
           figure={isLoading ? PENDING_FIGURE : overdueAmounts.join(', ') || 'Nothing'}
           label="overdue"
