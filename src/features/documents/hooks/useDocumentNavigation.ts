@@ -17,7 +17,7 @@ interface DocumentNavigation {
   openEditor: () => Promise<void>;
   /** Resolves true if the document has a customer and a line; otherwise offers the editor. */
   requireCompleteContent: () => Promise<boolean>;
-  duplicate: () => Promise<void>;
+  openDuplicate: () => Promise<void>;
   deleteAndLeave: () => Promise<void>;
 }
 
@@ -50,7 +50,7 @@ export function useDocumentNavigation({ document, item }: DocumentDetails): Docu
     return !message;
   }
 
-  async function duplicate(): Promise<void> {
+  async function openDuplicate(): Promise<void> {
     // The second tap of a double tap can arrive after the copy is saved, while this screen leaves.
     if (!navigation.isFocused() || !(await requestAllowance())) {
       return;
@@ -72,7 +72,7 @@ export function useDocumentNavigation({ document, item }: DocumentDetails): Docu
     openShoppingList: () => navigation.navigate('ShoppingList', { documentId }),
     openEditor,
     requireCompleteContent,
-    duplicate,
+    openDuplicate,
     deleteAndLeave: async () => {
       if (await deleteDocument(item)) {
         navigation.goBack();

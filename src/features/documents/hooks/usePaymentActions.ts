@@ -18,7 +18,7 @@ export interface PaymentActions {
   closeRequest: () => void;
   addPayment: () => void;
   markPaid: () => void;
-  convert: () => Promise<void>;
+  startConversion: () => Promise<void>;
 }
 
 /** The actions that may ask for a payment's details. */
@@ -53,7 +53,7 @@ export function usePaymentActions(details: DocumentDetails): PaymentActions {
     });
   }
 
-  async function convert(): Promise<void> {
+  async function startConversion(): Promise<void> {
     if (!(await requestAllowance())) {
       return;
     }
@@ -90,6 +90,6 @@ export function usePaymentActions(details: DocumentDetails): PaymentActions {
         submit: fields =>
           runAction(() => markPaid(dependencies, item.id, fields), 'Marked as paid'),
       }),
-    convert,
+    startConversion,
   };
 }

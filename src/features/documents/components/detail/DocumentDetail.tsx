@@ -93,7 +93,7 @@ export function DocumentDetail({ details }: { details: DocumentDetails }): React
             <ActionTile icon={Bell} label="Remind" onPress={sendReminder} />
           )}
           <ActionTile icon={Pencil} label="Edit" onPress={documentNavigation.openEditor} />
-          <ActionTile icon={Copy} label="Duplicate" onPress={documentNavigation.duplicate} />
+          <ActionTile icon={Copy} label="Duplicate" onPress={documentNavigation.openDuplicate} />
         </View>
       )}
       <Timeline details={details} />

@@ -52,7 +52,7 @@ export function StatusButtons({ details, paymentActions }: StatusButtonsProps): 
             label: 'Add deposit',
             onPress: paymentActions.addPayment,
           },
-          { label: 'Convert to invoice', onPress: paymentActions.convert },
+          { label: 'Convert to invoice', onPress: paymentActions.startConversion },
         ];
       case 'declined':
         return [
