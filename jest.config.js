@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@cucumber',
   '@dr.pogodin',
   '@gorhom',
-  '@shopify/flash-list',
   'jest-cucumber',
   'lucide-react-native',
   'nativewind',
@@ -26,7 +25,7 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
   testTimeout: 120_000,
 };

@@ -4,6 +4,7 @@ import type { DocumentListItem } from '../../../shared/domain/documentStatus';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useDocumentList, useLocalState } from '../../../shared/infrastructure/query/storeQueries';
 import { FIRST_ROWS_STATE, saveFirstRows } from '../application/saveFirstRows';
+import { useFocusedValue } from './useFocusedValue';
 
 interface DocumentsWithFirstRows {
   listQuery: Pick<UseQueryResult<readonly DocumentListItem[]>, 'data' | 'error' | 'refetch'>;
@@ -24,9 +25,10 @@ export function useDocumentsWithFirstRows(): DocumentsWithFirstRows {
     }
   }, [dependencies, items]);
 
+  const shownItems = useFocusedValue(items);
   const placeholder = firstRows?.length && !error ? firstRows : undefined;
   return {
-    listQuery: { data: items ?? placeholder, error, refetch },
-    isComplete: items !== undefined,
+    listQuery: { data: shownItems ?? placeholder, error, refetch },
+    isComplete: shownItems !== undefined,
   };
 }

@@ -69,7 +69,7 @@ function BottomBar({
 interface ScreenProps extends ScreenHeaderProps {
   /**
    * A `scroll` body has 20 points of side padding and 12 between children. A `fixed` body has
-   * neither, and is for content that scrolls itself, such as a FlashList.
+   * neither, and is for content that scrolls itself, such as a FlatList.
    */
   body?: 'scroll' | 'fixed';
   /** Pinned above the keyboard and the home indicator. Its children are stacked. */

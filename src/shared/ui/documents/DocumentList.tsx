@@ -27,9 +27,16 @@ export function DocumentList({
   const navigation = useNavigation();
   const { locale } = useDependencies();
   const today = useToday();
-  const openDocument = useCallback(
-    (documentId: string) => navigation.navigate('DocumentDetail', { documentId }),
-    [navigation],
+  const renderRow = useCallback(
+    (item: DocumentListItem) => (
+      <DocumentRow
+        item={item}
+        today={today}
+        isCustomerShown={isCustomerShown}
+        onPress={() => navigation.navigate('DocumentDetail', { documentId: item.id })}
+      />
+    ),
+    [navigation, today, isCustomerShown],
   );
 
   function formatMonth(month: string): string {
@@ -42,14 +49,7 @@ export function DocumentList({
       {...listProps}
       getGroup={getIssueMonth}
       formatGroup={formatMonth}
-      renderRow={item => (
-        <DocumentRow
-          item={item}
-          today={today}
-          isCustomerShown={isCustomerShown}
-          onOpen={openDocument}
-        />
-      )}
+      renderRow={renderRow}
     />
   );
 }

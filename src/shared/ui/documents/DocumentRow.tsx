@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import type { CalendarDate } from '../../domain/calendarDate';
 import {
   describeDocumentDate,
@@ -16,15 +16,15 @@ interface DocumentRowProps {
   today: CalendarDate;
   /** On a customer's own page, the row is titled by the document instead. */
   isCustomerShown: boolean;
-  onOpen: (documentId: string) => void;
+  onPress: () => void;
 }
 
-export const DocumentRow = memo(function DocumentRowContent({
+export function DocumentRow({
   item,
   today,
   isCustomerShown,
-  onOpen,
-}: DocumentRowProps) {
+  onPress,
+}: DocumentRowProps): ReactElement {
   const { locale } = useDependencies();
   const date = describeDocumentDate(item, today, locale);
   const text = isCustomerShown
@@ -37,7 +37,7 @@ export const DocumentRow = memo(function DocumentRowContent({
       titleTone={item.customerName === null ? 'muted' : 'default'}
       value={formatMoney(item.total, item.currency, locale)}
       accessory={<StatusBadge status={getDisplayStatus(item, today)} />}
-      onPress={() => onOpen(item.id)}
+      onPress={onPress}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DocumentListItem } from '../../../../shared/domain/documentStatus';
 import { useToday } from '../../../../shared/infrastructure/useToday';
@@ -15,7 +15,7 @@ interface FilterableDocumentListProps {
   isLoading: boolean;
 }
 
-export function FilterableDocumentList({
+export const FilterableDocumentList = memo(function FilterableDocumentListContent({
   items,
   isLoading,
 }: FilterableDocumentListProps): ReactElement {
@@ -48,4 +48,4 @@ export function FilterableDocumentList({
       }
     />
   );
-}
+});
