@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-nativ
 import { GroupedListItem, SectionLabel } from './Card';
 
 /** In screen heights: how much of the list is mounted around what is visible. */
-const WINDOW_SIZE = 4;
+const WINDOW_SIZE = 3;
 
 interface GroupedListProps<Item> {
   /** Sorted so that the members of a group are adjacent. */
