@@ -14,7 +14,7 @@ export interface SuiteOptions {
 /** Added to each development port, so that the suites and `npm run dev` can run at once. */
 const PORT_OFFSETS = { e2e: 10_000, screenshots: 20_000, bench: 21_000 };
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 function getWebServers(suiteName: SuiteName): PlaywrightTestConfig['webServer'] {
   const offset = PORT_OFFSETS[suiteName];
