@@ -1,5 +1,6 @@
 import gzip
 import json
+import zlib
 from datetime import timedelta
 from uuid import uuid4
 
@@ -64,6 +65,16 @@ def test_get_is_compressed_for_a_client_that_accepts_gzip(client, auth_headers):
 
     assert response.headers["Content-Encoding"] == "gzip"
     assert json.loads(gzip.decompress(response.data))["snapshot"] == build_snapshot()
+
+
+def test_compressed_download_is_one_gzip_member(client, auth_headers):
+    put_backup(client, auth_headers, logo=PNG_LOGO)
+    response = client.get("/backup", headers={**auth_headers, "Accept-Encoding": "gzip"})
+    decompressor = zlib.decompressobj(wbits=31)
+
+    decompressor.decompress(response.data)
+
+    assert (decompressor.eof, decompressor.unused_data) == (True, b"")
 
 
 def test_put_on_the_current_revision_replaces_the_backup(client, auth_headers):
@@ -143,7 +154,7 @@ def test_user_cannot_replace_the_backup_of_another(client, smtp, auth_headers):
 
 def test_upload_of_a_user_deleted_meanwhile_is_unauthorized(app):
     with app.app_context(), pytest.raises(UnauthorizedError):
-        save_backup(uuid4(), compress_json(build_snapshot()), logo=None, base_revision=None)
+        save_backup(uuid4(), json.dumps(build_snapshot()).encode(), logo=None, base_revision=None)
 
 
 def test_31st_upload_in_an_hour_is_rate_limited(client, clock, auth_headers):

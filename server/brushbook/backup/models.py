@@ -14,5 +14,5 @@ class Backup(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     revision: Mapped[UUID]
     saved_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    snapshot_gzip: Mapped[bytes]
-    logo: Mapped[bytes | None]
+    # The body of GET /backup, which holds the snapshot and the logo.
+    download_gzip: Mapped[bytes]

@@ -13,7 +13,7 @@ from brushbook.backup.upload_limits import (
     discard_unread_body,
     increase_body_size_limit,
 )
-from brushbook.backup.validation import validate_logo, validate_snapshot
+from brushbook.backup.validation import decode_snapshot, validate_logo
 from brushbook.blueprint import ApiBlueprint
 from brushbook.errors import ErrorCode
 
@@ -44,9 +44,8 @@ def put_backup(
     logo_bytes = None if logo is None else logo.read()
     if logo_bytes is not None:
         validate_logo(logo_bytes)
-    snapshot_gzip = snapshot.read()
-    validate_snapshot(snapshot_gzip)
-    return save_backup(get_current_user_id(), snapshot_gzip, logo_bytes, base_revision)
+    snapshot_json = decode_snapshot(snapshot.read())
+    return save_backup(get_current_user_id(), snapshot_json, logo_bytes, base_revision)
 
 
 @blueprint.get("/backup")
@@ -57,4 +56,5 @@ def put_backup(
 def get_backup() -> Response:
     """Return the snapshot exactly as it was uploaded, with its revision and logo."""
     backup = load_backup(get_current_user_id())
-    return build_download_response(backup, accepts_gzip=request.accept_encodings["gzip"] > 0)
+    accepts_gzip = request.accept_encodings["gzip"] > 0
+    return build_download_response(backup.download_gzip, accepts_gzip=accepts_gzip)

@@ -8,7 +8,9 @@ from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
+from brushbook.backup.download import encode_download
 from brushbook.backup.models import Backup
+from brushbook.backup.schemas import BackupReceiptSchema
 from brushbook.errors import ApiError, ErrorCode, UnauthorizedError
 from brushbook.extensions import db
 
@@ -27,7 +29,7 @@ def load_backup(user_id: UUID) -> Backup:
 
 
 def save_backup(
-    user_id: UUID, snapshot_gzip: bytes, logo: bytes | None, base_revision: UUID | None
+    user_id: UUID, snapshot_json: bytes, logo: bytes | None, base_revision: UUID | None
 ) -> BackupReceipt:
     """Store the backup, unless one exists whose revision is not `base_revision`.
 
@@ -38,8 +40,7 @@ def save_backup(
         user_id=user_id,
         revision=receipt.revision,
         saved_at=receipt.saved_at,
-        snapshot_gzip=snapshot_gzip,
-        logo=logo,
+        download_gzip=encode_download(BackupReceiptSchema().dump(receipt), snapshot_json, logo),
     )
     upsert = insertion.on_conflict_do_update(
         index_elements=[Backup.user_id],

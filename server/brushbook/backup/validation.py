@@ -36,8 +36,8 @@ class _Envelope(msgspec.Struct, rename="camel"):
     collections: dict[_CollectionName, list[_Record]]
 
 
-def validate_snapshot(snapshot_gzip: bytes) -> None:
-    """Raise unless `snapshot_gzip` is gzip of UTF-8 JSON with the snapshot envelope."""
+def decode_snapshot(snapshot_gzip: bytes) -> bytes:
+    """Return the decompressed bytes. Raise unless they are UTF-8 JSON with the envelope."""
     try:
         snapshot_json = _decompress_snapshot(snapshot_gzip)
         _validate_encoding(snapshot_json)
@@ -50,6 +50,7 @@ def validate_snapshot(snapshot_gzip: bytes) -> None:
         raise ApiError(ErrorCode.INVALID_SNAPSHOT, "snapshot is nested too deeply.") from error
     except msgspec.DecodeError as error:
         raise ApiError(ErrorCode.INVALID_SNAPSHOT, f"snapshot is invalid: {error}") from error
+    return snapshot_json
 
 
 def validate_logo(logo: bytes) -> None:
