@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useThemeColors } from '../hooks/useTheme';
 import { FILL_CLASSES, type FillTone, type Tone, TONES } from '../theme';
@@ -13,8 +13,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, tone = 'default', size = 20 }: IconProps): ReactElement {
+function IconView({ icon: Glyph, tone = 'default', size = 20 }: IconProps): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
@@ -22,6 +21,12 @@ export function Icon({ icon: Glyph, tone = 'default', size = 20 }: IconProps): R
     </View>
   );
 }
+
+/**
+ * Decorative: the control or text beside it carries the meaning. It is memoized because
+ * react-native-svg converts the props of every shape on each render.
+ */
+export const Icon = memo(IconView);
 
 const TILE_SIZES = {
   small: { className: 'h-6 w-6 rounded-full', iconSize: 14 },

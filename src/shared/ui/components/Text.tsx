@@ -56,7 +56,7 @@ const VARIANTS = {
   },
 } satisfies Record<string, VariantStyle>;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   weight?: keyof typeof WEIGHT_CLASSES;
@@ -70,7 +70,6 @@ export function Text({
   weight,
   isTabular,
   className,
-  style,
   ...textProps
 }: TextProps): ReactElement {
   const defaults: VariantStyle = VARIANTS[variant];
@@ -83,7 +82,8 @@ export function Text({
         TONES[tone ?? defaults.tone ?? 'default'].className,
         className,
       )}
-      style={[(isTabular ?? defaults.isTabular) && styles.tabular, style]}
+      // NativeWind resolves every class again whenever `style` is a new object or array.
+      style={(isTabular ?? defaults.isTabular) ? styles.tabular : undefined}
       {...textProps}
     />
   );

@@ -29,6 +29,17 @@ describe('Button', () => {
   });
 });
 
+describe('Text', () => {
+  test.each(['body', 'amount'] as const)('%s keeps its style identity across renders', variant => {
+    renderUi(<Text variant={variant}>12</Text>);
+    const { style } = screen.getByText('12').props;
+
+    screen.rerender(<Text variant={variant}>13</Text>);
+
+    expect(screen.getByText('13').props.style).toBe(style);
+  });
+});
+
 describe('StepperField', () => {
   test.each([
     ['2', 'Increase Coats', '3'],
