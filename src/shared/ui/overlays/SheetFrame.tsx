@@ -9,6 +9,7 @@ import {
   type ReactNode,
   useContext,
   useEffect,
+  useLayoutEffect,
   useRef,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -20,6 +21,7 @@ import { Text } from '../components/Text';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { DISCARD_CONFIRMATION, useDialog } from './DialogProvider';
 import { IsClosingContext, Overlay } from './Overlay';
+import { useToast } from './ToastProvider';
 
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -136,6 +138,10 @@ function Panel(props: PanelProps): ReactElement {
 /** The header, backdrop and closing behavior that `Sheet` and `SheetList` share. */
 export function SheetFrame(props: SheetFrameProps & { isFullHeight: boolean }): ReactElement {
   const { confirm } = useDialog();
+  const { hideToast } = useToast();
+
+  // A toast from an earlier action would cover the sheet's content.
+  useLayoutEffect(hideToast, [hideToast]);
 
   async function closeAfterConfirmation(): Promise<void> {
     if (!props.hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) {

@@ -44,6 +44,7 @@ interface Toast {
 interface ToastApi {
   showToast: (message: string, options?: { action?: ToastAction }) => void;
   showError: (error: unknown, fallbackMessage: string) => void;
+  hideToast: () => void;
 }
 
 type BarHeights = ReadonlyMap<string, number>;
@@ -126,6 +127,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       showToast: (message, options) => setToast({ message, action: options?.action }),
       showError: (error, fallbackMessage) =>
         setToast({ message: getUserMessage(error, fallbackMessage), isError: true }),
+      hideToast: () => setToast(null),
     }),
     [],
   );
@@ -145,7 +147,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       <KeyboardAvoidingView behavior="padding" style={styles.host}>
         {toast && (
           <View style={[styles.frame, { marginBottom }]}>
-            <ToastView toast={toast} onHide={() => setToast(null)} />
+            <ToastView toast={toast} onHide={api.hideToast} />
           </View>
         )}
       </KeyboardAvoidingView>

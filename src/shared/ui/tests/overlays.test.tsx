@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Button, Screen, SelectField, Sheet, Text, useUnsavedChangesGuard } from '..';
+import { Button, Screen, SelectField, Sheet, Text, useToast, useUnsavedChangesGuard } from '..';
 import { renderUi } from './renderUi';
 
 const UNIT_OPTIONS = [
@@ -73,6 +73,42 @@ describe('Sheet', () => {
   });
 });
 
+describe('a toast', () => {
+  function ToastAndSheet() {
+    const { showToast } = useToast();
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Copy" onPress={() => showToast('Copied')} />
+        <Button label="Edit" onPress={() => setIsOpen(true)} />
+        {isOpen && (
+          <Sheet title="Edit line" onClose={() => setIsOpen(false)}>
+            <Button label="Save" onPress={() => showToast('Not saved')} />
+          </Sheet>
+        )}
+      </>
+    );
+  }
+
+  test('is hidden when a sheet opens', async () => {
+    renderUi(<ToastAndSheet />);
+    await pressControl('Copy');
+
+    await pressControl('Edit');
+
+    expect(screen.queryByText('Copied', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('is shown above a sheet that is already open', async () => {
+    renderUi(<ToastAndSheet />);
+    await pressControl('Edit');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  });
+});
+
 describe('useUnsavedChangesGuard', () => {
   const Stack = createNativeStackNavigator();
 
@@ -110,6 +146,18 @@ describe('useUnsavedChangesGuard', () => {
     await pressControl(buttonName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("iOS's swipe back, which the native stack cancels and reports, asks first", async () => {
+    renderDirtyForm();
+
+    await act(async () =>
+      fireEvent(screen.getByText('Form'), 'nativeDismissCancelled', {
+        nativeEvent: { dismissCount: 1 },
+      }),
+    );
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('leaveScreen goes back without a confirmation', async () => {
