@@ -10,7 +10,7 @@ import {
 import type { Preset, PresetItem } from '../../../../shared/domain/entities/preset';
 import { KIND_DEFAULTS, NEW_PRESET_FIELDS } from '../createPreset';
 
-type ItemDefinition = Omit<PresetItem, 'id'>;
+export type ItemDefinition = Omit<PresetItem, 'id'>;
 
 interface PresetDefinition extends Pick<Preset, 'name' | 'category'> {
   key: string;
@@ -71,8 +71,6 @@ export function defineItem(
     surface,
   };
 }
-
-export const SET_UP = defineItem('prep', 'Cover floors and furniture, and clean up after', 1);
 
 export function defineSupplies(description: string, fixedPrice: number): ItemDefinition {
   return {

@@ -7,6 +7,7 @@ import {
   defineSupplies,
   EXTERIOR_TOPICS,
 } from './definitions';
+import { defineWindowTrimLabor } from './sharedItems';
 
 const OUTDOOR_SET_UP = defineItem('prep', 'Cover plants and paving, and clean up after', 1);
 
@@ -44,7 +45,7 @@ export const EXTERIOR_HOUSE = definePreset({
       'walls',
     ),
     defineItem('labor', 'Paint soffits and fascia', 11.25, applyPerCoat('perimeter', 25), 'trim'),
-    defineItem('labor', 'Paint window trim', 21, applyPerCoat('windowCount', 0.65), 'trim'),
+    defineWindowTrimLabor(21),
     defineItem(
       'labor',
       'Paint outside of doors and frames',

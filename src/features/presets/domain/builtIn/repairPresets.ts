@@ -1,11 +1,14 @@
-import {
-  applyOnce,
-  COVERAGE,
-  defineItem,
-  definePreset,
-  defineSupplies,
-  SET_UP,
-} from './definitions';
+import type { ClauseTopic } from '../../../../shared/domain/entities/clause';
+import { applyOnce, COVERAGE, defineItem, definePreset, defineSupplies } from './definitions';
+import { SET_UP } from './sharedItems';
+
+const WALL_REPAIR_TOPICS: ClauseTopic[] = [
+  'scope',
+  'existingSurfaces',
+  'preparation',
+  'furniture',
+  'payment',
+];
 
 export const DRYWALL_PREP = definePreset({
   key: 'drywallPrep',
@@ -13,7 +16,7 @@ export const DRYWALL_PREP = definePreset({
   category: 'drywallPrep',
   measurements: { workUnitCount: 4 },
   workUnitLabel: 'Holes',
-  topics: ['scope', 'existingSurfaces', 'preparation', 'furniture', 'payment'],
+  topics: WALL_REPAIR_TOPICS,
   items: [
     SET_UP,
     defineItem('prep', 'Repair small holes', 3, applyOnce('workUnitCount', 0.75)),
@@ -29,7 +32,7 @@ export const WALLPAPER_REMOVAL = definePreset({
   key: 'wallpaperRemoval',
   name: 'Wallpaper removal',
   category: 'wallpaperRemoval',
-  topics: ['scope', 'existingSurfaces', 'preparation', 'furniture', 'payment'],
+  topics: WALL_REPAIR_TOPICS,
   items: [
     SET_UP,
     defineItem('prep', 'Strip wallpaper', 9.25, applyOnce('wallArea', 40)),
