@@ -14,7 +14,13 @@ export { ReorderableList } from './components/ReorderableList';
 export { RollerIllustration } from './components/RollerIllustration';
 export { Screen, type ScrollRef, useScrollRef } from './components/Screen';
 export { SegmentedControl } from './components/SegmentedControl';
-export { EmptyState, ErrorState, LoadingState, QueryView } from './components/States';
+export {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  type QueryState,
+  QueryView,
+} from './components/States';
 export { TabBar } from './components/TabBar';
 export { Text } from './components/Text';
 export { UiProvider } from './components/UiProvider';

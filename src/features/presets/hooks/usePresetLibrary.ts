@@ -7,6 +7,7 @@ import {
   useLiveRecords,
   useRates,
 } from '../../../shared/infrastructure/query/storeQueries';
+import type { QueryState } from '../../../shared/ui';
 import { sortPresets } from '../domain/categories';
 
 export interface PresetLibrary {
@@ -18,14 +19,8 @@ export interface PresetLibrary {
   currency: string;
 }
 
-interface PresetLibraryQuery {
-  data: PresetLibrary | undefined;
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-}
-
-/** The live presets with all that pricing them needs, in the shape that `QueryView` takes. */
-export function usePresetLibrary(): PresetLibraryQuery {
+/** The live presets with all that pricing them needs. */
+export function usePresetLibrary(): QueryState<PresetLibrary> {
   const queries = [
     useLiveRecords('presets'),
     useLiveRecords('clauses'),

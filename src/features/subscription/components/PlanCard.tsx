@@ -3,10 +3,19 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FREE_DOCUMENT_LIMIT } from '../../../shared/domain/freeLimit';
-import { Button, Card, IconTile, ListGroup, ListRow, ProgressBar, Text } from '../../../shared/ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Text,
+} from '../../../shared/ui';
 import { usePlanUsage } from '../hooks/usePlanUsage';
 
-function describeUsage(documentCount: number): string {
+function formatUsage(documentCount: number): string {
   return documentCount > FREE_DOCUMENT_LIMIT
     ? `${documentCount} documents; ${FREE_DOCUMENT_LIMIT} are free`
     : `${documentCount} of ${FREE_DOCUMENT_LIMIT} documents used`;
@@ -14,10 +23,18 @@ function describeUsage(documentCount: number): string {
 
 export function PlanCard(): ReactElement {
   const navigation = useNavigation();
-  const usage = usePlanUsage();
+  const { data: usage, error, refetch } = usePlanUsage();
 
   if (!usage) {
-    return <Card className="h-24" />;
+    return error ? (
+      <Notice
+        tone="error"
+        message="Your plan couldn't be loaded."
+        action={{ label: 'Retry', onPress: refetch }}
+      />
+    ) : (
+      <Card aria-busy className="h-24" />
+    );
   }
   if (usage.isPro) {
     return (
@@ -35,7 +52,7 @@ export function PlanCard(): ReactElement {
       <View className="flex-row items-center gap-3">
         <View accessible className="flex-1 gap-0.5">
           <Text variant="bodyStrong">Free plan</Text>
-          <Text variant="secondary">{describeUsage(usage.documentCount)}</Text>
+          <Text variant="secondary">{formatUsage(usage.documentCount)}</Text>
         </View>
         <Button
           label="Upgrade"

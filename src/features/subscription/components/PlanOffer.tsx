@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getUserMessage } from '../../../shared/domain/errors';
 import type { SubscriptionPlan } from '../../../shared/domain/services';
 import { Card, Notice, Text } from '../../../shared/ui';
-import { formatPlanPrice, formatRenewalTerms } from '../domain/describePlan';
+import { formatPlanPrice, formatRenewalTerms } from '../domain/formatPlan';
 import { STORE_ERROR_MESSAGE } from '../hooks/useBilling';
 
 export function PlanOffer({

@@ -19,13 +19,14 @@ import { useBilling } from '../hooks/useBilling';
 import { usePlan } from '../hooks/usePlan';
 import { usePlanUsage } from '../hooks/usePlanUsage';
 
-/** On a shorter screen the illustration would push the price out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 760;
+/** In a shorter window, an illustration or the benefits above the price push it out of view. */
+const MIN_REGULAR_HEIGHT = 760;
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
-  const usage = usePlanUsage();
+  const { data: usage } = usePlanUsage();
   const planQuery = usePlan();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const { startOperation, runningOperation, notice } = useBilling();
 
   if (usage?.isPro) {
@@ -40,7 +41,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
     );
   }
 
-  const isAtLimit = usage !== null && !canAddDocument(usage.documentCount, false);
+  const isAtLimit = usage !== undefined && !canAddDocument(usage.documentCount, false);
   return (
     <Screen
       header="close"
@@ -69,12 +70,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       }
     >
       <View className="items-center gap-2">
-        {height >= MIN_ILLUSTRATED_HEIGHT && <RollerIllustration />}
-        <Text
-          role="heading"
-          variant={height >= MIN_ILLUSTRATED_HEIGHT ? 'title' : 'heading'}
-          className="text-center"
-        >
+        {!isCompact && <RollerIllustration />}
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} className="text-center">
           Keep quoting with Pro
         </Text>
         <Text tone="muted" className="text-center">
@@ -84,8 +81,9 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         </Text>
       </View>
       <View className="gap-5 pt-2">
-        <BenefitList />
+        {!isCompact && <BenefitList />}
         <PlanOffer planQuery={planQuery} />
+        {isCompact && <BenefitList />}
       </View>
       <LegalLinks />
     </Screen>

@@ -35,7 +35,7 @@ test.each([
   ['convert', () => runDetailAction('Convert to invoice'), 'Invoice created'],
   ['undelete', undeleteQuote, 'Q-0099 is back in Documents'],
 ])(
-  '%s meets the paywall at five documents and continues after a purchase',
+  '%s opens the paywall at five documents and continues after a purchase',
   async (_, startAction, toast) => {
     const app = await renderAppWithRecords({ documents: [...FIVE_QUOTES, deletedQuote] });
     await startAction();

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -82,8 +81,15 @@ export function ErrorState({
   );
 }
 
+/** The part of a query's result that a screen reads. A hook that combines queries returns it too. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  query: QueryState<Data>;
   /** Shown when the error carries no message for the user. */
   errorMessage?: string;
   children: (data: Data) => ReactNode;
