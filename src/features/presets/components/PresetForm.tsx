@@ -36,8 +36,7 @@ export function PresetForm({ title, initialPreset, library }: PresetFormProps): 
   const { locale } = useDependencies();
   const { rates, currency } = library;
   const scrollRef = useScrollRef();
-  const { control, draft, itemsError, setItems, setClauseIds, setDefaultInput, submit } =
-    usePresetForm(initialPreset, rates);
+  const { control, draft, setClauseIds, setDefaultInput, submit } = usePresetForm(initialPreset);
   const [openSheet, setOpenSheet] = useState<'size' | 'terms' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -85,13 +84,7 @@ export function PresetForm({ title, initialPreset, library }: PresetFormProps): 
           />
         </ListGroup>
       </Section>
-      <PresetItemList
-        preset={draft}
-        library={library}
-        error={itemsError}
-        scrollRef={scrollRef}
-        onChange={setItems}
-      />
+      <PresetItemList preset={draft} library={library} control={control} scrollRef={scrollRef} />
       {(draft.workUnitLabel.trim() === '' ||
         draft.items.some(item => item.quantityRule?.basis === 'workUnitCount')) && (
         <FormTextField

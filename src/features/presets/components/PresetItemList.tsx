@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { getUnitPrice, type Preset, type PresetItem } from '../../../shared/domain/entities/preset';
 import { formatQuantity } from '../../../shared/domain/lineItems';
@@ -10,6 +11,7 @@ import { isItemIncluded } from '../../../shared/domain/entities/measurement';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import {
   Button,
+  FieldAnchor,
   FieldError,
   ListGroup,
   ReorderableList,
@@ -71,24 +73,23 @@ function ItemRow({ item, preset, library, onPress }: ItemRowProps): ReactElement
 interface PresetItemListProps {
   preset: Preset;
   library: PresetLibrary;
-  error: string | undefined;
+  control: Control<Preset>;
   scrollRef: ScrollRef;
-  onChange: (items: PresetItem[]) => void;
 }
 
 export function PresetItemList({
   preset,
   library,
-  error,
+  control,
   scrollRef,
-  onChange,
 }: PresetItemListProps): ReactElement {
   const { items } = preset;
+  const { field, fieldState } = useController({ control, name: 'items' });
   const [editedItem, setEditedItem] = useState<PresetItem | null>(null);
   const isNewItem = !items.some(item => item.id === editedItem?.id);
 
   function applyItems(nextItems: PresetItem[]): void {
-    onChange(nextItems);
+    field.onChange(nextItems);
     setEditedItem(null);
   }
 
@@ -120,19 +121,21 @@ export function PresetItemList({
                 onPress={() => setEditedItem(item)}
               />
             )}
-            onReorder={onChange}
+            onReorder={field.onChange}
             scrollRef={scrollRef}
           />
         </ListGroup>
       )}
-      <FieldError message={error} />
-      <Button
-        label="Add line"
-        icon={Plus}
-        variant="tonal"
-        size="compact"
-        onPress={() => setEditedItem(createPresetItem())}
-      />
+      <FieldAnchor ref={field.ref} className="gap-3">
+        <FieldError message={fieldState.error?.message} />
+        <Button
+          label="Add line"
+          icon={Plus}
+          variant="tonal"
+          size="compact"
+          onPress={() => setEditedItem(createPresetItem())}
+        />
+      </FieldAnchor>
       {editedItem && (
         <PresetItemSheet
           item={editedItem}

@@ -44,7 +44,7 @@ export function usePresetActions(livePresets: readonly Preset[]): PresetActions 
     });
     if (isConfirmed) {
       await runAction(
-        () => store.saveRecord('presets', { ...preset, deleted: true }),
+        () => store.saveChanges('presets', preset, { deleted: true }),
         'Preset deleted',
       );
     }

@@ -1,57 +1,48 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type Control } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Preset } from '../../../shared/domain/entities/preset';
-import type { Rates } from '../../../shared/domain/entities/rates';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useAction, useUnsavedChangesGuard } from '../../../shared/ui';
-import { calculateItemQuantity } from '../../estimating';
+import { savePreset } from '../application/savePreset';
 import { presetFormSchema } from '../domain/presetForm';
 
 interface PresetFormState {
   control: Control<Preset>;
-  /** The preset with the edits made so far. */
+  /** The preset with the edits made so far, except to `name`: typing it renders no line again. */
   draft: Preset;
-  itemsError: string | undefined;
-  setItems: (items: Preset['items']) => void;
   setClauseIds: (clauseIds: string[]) => void;
   setDefaultInput: (input: Preset['defaultInput']) => void;
   submit: () => Promise<void>;
 }
 
-/** "Add without measuring" inserts the items' own quantities, so they follow the edited rules. */
-function updateQuantities(preset: Preset, { sqftPerGallon }: Rates): Preset {
-  const items = preset.items.map(item => ({
-    ...item,
-    quantity: calculateItemQuantity(item, preset.defaultInput, sqftPerGallon) || item.quantity,
-  }));
-  return { ...preset, items };
-}
-
-export function usePresetForm(initialPreset: Preset, rates: Rates): PresetFormState {
-  const { store } = useDependencies();
+export function usePresetForm(preset: Preset): PresetFormState {
+  const dependencies = useDependencies();
   const runAction = useAction();
-  const { control, handleSubmit, setValue, watch, formState } = useForm({
+  const [initialPreset] = useState(preset);
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(presetFormSchema),
     defaultValues: initialPreset,
   });
-  const { isDirty, errors, isSubmitted } = formState;
+  const [category, items, clauseIds, defaultInput, workUnitLabel] = useWatch({
+    control,
+    name: ['category', 'items', 'clauseIds', 'defaultInput', 'workUnitLabel'],
+  });
+  const { isDirty } = formState;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 
-  async function savePreset(preset: Preset): Promise<void> {
-    const record = updateQuantities(preset, rates);
-    if (!isDirty || (await runAction(() => store.saveRecord('presets', record), 'Preset saved'))) {
+  async function saveAndLeave(editedPreset: Preset): Promise<void> {
+    const saveEdits = (): Promise<void> => savePreset(dependencies, initialPreset, editedPreset);
+    if (!isDirty || (await runAction(saveEdits, 'Preset saved'))) {
       leaveScreen();
     }
   }
 
-  const options = { shouldDirty: true, shouldValidate: isSubmitted };
   return {
     control,
-    draft: watch(),
-    itemsError: errors.items?.message,
-    setItems: items => setValue('items', items, options),
-    setClauseIds: clauseIds => setValue('clauseIds', clauseIds, options),
-    setDefaultInput: input => setValue('defaultInput', input, options),
-    submit: handleSubmit(savePreset),
+    draft: { ...initialPreset, category, items, clauseIds, defaultInput, workUnitLabel },
+    setClauseIds: ids => setValue('clauseIds', ids, { shouldDirty: true }),
+    setDefaultInput: input => setValue('defaultInput', input, { shouldDirty: true }),
+    submit: handleSubmit(saveAndLeave),
   };
 }

@@ -36,7 +36,7 @@ export function usePresetItemForm(item: PresetItem): PresetItemForm {
     defaultValues: toPresetItemValues(item, locale),
   });
   const values = form.watch();
-  const options = { shouldDirty: true };
+  const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
 
   function changeUnit(unit: Unit): void {
     if (unit === values.unit) {

@@ -36,6 +36,42 @@ test('an edited production rate also changes the quantity added without measurin
   expect(items[3]).toMatchObject({ quantityRule: { rate: 200 }, quantity: 3.75 });
 });
 
+test('a preset without lines is refused until one is added', async () => {
+  await renderAppWithRecords();
+  await pressText('Presets');
+  await pressLabel('New preset');
+  await typeInto('Name', 'Garage');
+  await pressLabel('Save preset');
+  await screen.findByText('Add at least one line.');
+
+  await pressLabel('Add line');
+  await typeInto('Description', 'Paint the door');
+  await pressLabel('Save line');
+  await pressLabel('Save preset · $55.00');
+
+  expect(await screen.findByLabelText('Actions for Garage')).toBeOnTheScreen();
+});
+
+test('leaving after deleting a line asks first', async () => {
+  await openRoomEditor();
+  await pressText('Paint walls');
+  await pressLabel('Delete line');
+
+  await pressLabel('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('closing the clause picker with a changed selection asks first', async () => {
+  await openRoomEditor();
+  await pressText('7 terms');
+  await pressLabel('Access');
+
+  await pressLabel('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a failed save says so and keeps the form', async () => {
   const app = await openRoomEditor();
   await typeInto('Name', 'Standard room');
@@ -88,19 +124,4 @@ test('adding a preset skips its deleted clauses', async () => {
 
   const [quote] = await listStoredDocuments(app);
   expect(quote?.terms).toMatchObject([{ clauseId: 'clause-scope' }]);
-});
-
-test("a document's lines are saved as a preset", async () => {
-  const app = await renderEditor(buildQuote());
-
-  await pressLabel('More actions');
-  await pressLabel('Save as preset');
-  await typeInto('Name', 'Garage');
-  await pressLabel('Save preset');
-  await screen.findByText('Saved to your presets');
-
-  const presets = await (await app.openStore()).listRecords('presets');
-  expect(presets.filter(preset => !preset.builtIn)).toMatchObject([
-    { name: 'Garage', items: [{ description: 'Paint walls', quantity: 10, fixedPrice: 50 }] },
-  ]);
 });

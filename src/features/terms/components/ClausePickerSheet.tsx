@@ -10,7 +10,7 @@ import { groupClausesByTopic } from '../domain/topics';
 
 interface ClausePickerSheetProps {
   selectedClauseIds: string[];
-  /** Receives every ticked clause, in library order. */
+  /** Receives every selected clause, in library order. */
   onConfirm: (clauses: TermsClause[]) => void;
   onClose: () => void;
 }
@@ -24,6 +24,9 @@ export function ClausePickerSheet({
   const [selectedIds, setSelectedIds] = useState(selectedClauseIds);
   const clauses = groupClausesByTopic(clausesQuery.data ?? []).flatMap(group => group.clauses);
   const selectedClauses = clauses.filter(clause => selectedIds.includes(clause.id));
+  const hasUnsavedChanges = clauses.some(
+    ({ id }) => selectedIds.includes(id) !== selectedClauseIds.includes(id),
+  );
 
   function toggleClause(clauseId: string): void {
     setSelectedIds(ids =>
@@ -35,6 +38,7 @@ export function ClausePickerSheet({
     <SheetList
       title="Choose terms"
       subtitle={`${formatCount(selectedClauses.length, 'clause')} chosen`}
+      hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
       items={clauses}
       getKey={clause => clause.id}
