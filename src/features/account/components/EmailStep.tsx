@@ -1,45 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { getUserMessage } from '../../../shared/domain/errors';
-import { hasErrorCode } from '../../../shared/infrastructure/api/ApiError';
-import { useDependencies } from '../../../shared/infrastructure/dependencies';
-import { Button, FormTextField, Notice, Screen } from '../../../shared/ui';
-import { requestCode, type CodeRequest } from '../application/requestCode';
-import { CODE_LENGTH, emailFormSchema } from '../domain/signInForms';
+import { FormTextField, Notice } from '../../../shared/ui';
+import { CODE_LENGTH } from '../domain/signInForms';
+import type { EmailForm } from '../hooks/useEmailForm';
 import { SignInHeading } from './SignInHeading';
 
-interface EmailStepProps {
-  defaultEmail: string;
-  onCodeRequested: (request: CodeRequest) => void;
-}
-
-export function EmailStep({ defaultEmail, onCodeRequested }: EmailStepProps): ReactElement {
-  const dependencies = useDependencies();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: defaultEmail },
-  });
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (email: string) => requestCode(dependencies, email),
-    onSuccess: onCodeRequested,
-    onError: failure => {
-      if (hasErrorCode(failure, 'validation_failed')) {
-        setError('email', { message: "We can't send e-mail to this address. Check it for typos." });
-      }
-    },
-  });
-  const submit = handleSubmit(({ email }) => isPending || mutate(email));
-
+export function EmailStep({ form }: { form: EmailForm }): ReactElement {
   return (
-    <Screen bottomBar={<Button label="Send code" onPress={submit} isLoading={isPending} />}>
+    <>
       <SignInHeading
         title="Sign in"
         message={`We'll e-mail you an ${CODE_LENGTH}-digit code. There's no password, and your first sign-in creates your account.`}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="email"
         label="E-mail"
         placeholder="name@example.com"
@@ -48,14 +21,9 @@ export function EmailStep({ defaultEmail, onCodeRequested }: EmailStepProps): Re
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        onSubmit={submit}
+        onSubmit={form.submit}
       />
-      {error && !hasErrorCode(error, 'validation_failed') ? (
-        <Notice
-          tone="error"
-          message={getUserMessage(error, "The code couldn't be sent. Try again.")}
-        />
-      ) : null}
-    </Screen>
+      {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { Button, Text, useToast } from '../../../shared/ui';
 import { requestCode, type CodeRequest } from '../application/requestCode';
+import { SEND_FAILURE_MESSAGE } from '../domain/signInForms';
 import { useSecondsUntil } from '../hooks/useSecondsUntil';
 
 interface ResendButtonProps {
@@ -26,7 +27,7 @@ export function ResendButton({ request, onCodeRequested }: ResendButtonProps): R
         showToast('New code sent');
       }
     } catch (error) {
-      showError(error, "The code couldn't be sent. Try again.");
+      showError(error, SEND_FAILURE_MESSAGE);
     }
   }
 

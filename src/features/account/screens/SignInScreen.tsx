@@ -1,36 +1,55 @@
 import { useState, type ReactElement } from 'react';
 import { SESSION_STATE } from '../../../shared/infrastructure/api/session';
 import { useLocalState } from '../../../shared/infrastructure/query/storeQueries';
+import { Button, QueryScreen, Screen } from '../../../shared/ui';
 import type { ScreenProps } from '../../../shared/ui/routes';
 import type { CodeRequest } from '../application/requestCode';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
+import { useCodeForm } from '../hooks/useCodeForm';
+import { useEmailForm } from '../hooks/useEmailForm';
 
-/** Returns to the previous screen after signing in. */
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const { data: expiredSession } = useLocalState(SESSION_STATE);
+interface SignInStepsProps {
+  defaultEmail: string;
+  onSignedIn: () => void;
+}
+
+// Both steps share one `Screen`. The keyboard stays open between them, and Android reports no
+// keyboard event to a `KeyboardAvoidingView` that mounts while it is open.
+function SignInSteps({ defaultEmail, onSignedIn }: SignInStepsProps): ReactElement {
   const [request, setRequest] = useState<CodeRequest | null>(null);
-  const [isEditingEmail, setIsEditingEmail] = useState(true);
+  const codeForm = useCodeForm(request?.email ?? '', onSignedIn);
+  const emailForm = useEmailForm(defaultEmail, showCodeStep);
+  const { submit, isPending } = request ? codeForm : emailForm;
 
   function showCodeStep(nextRequest: CodeRequest): void {
+    codeForm.clearCode();
     setRequest(nextRequest);
-    setIsEditingEmail(false);
   }
 
-  if (isEditingEmail || !request) {
-    const defaultEmail = request?.email ?? expiredSession?.email ?? '';
-    return (
-      <EmailStep key={defaultEmail} defaultEmail={defaultEmail} onCodeRequested={showCodeStep} />
-    );
-  }
   return (
-    // The key empties the field when a new code replaces the one typed there.
-    <CodeStep
-      key={request.resendTimeMs}
-      request={request}
-      onCodeRequested={showCodeStep}
-      onChangeEmail={() => setIsEditingEmail(true)}
-      onSignedIn={navigation.goBack}
-    />
+    <Screen
+      onBack={request ? () => setRequest(null) : undefined}
+      bottomBar={
+        <Button label={request ? 'Sign in' : 'Send code'} onPress={submit} isLoading={isPending} />
+      }
+    >
+      {request ? (
+        <CodeStep form={codeForm} request={request} onCodeRequested={showCodeStep} />
+      ) : (
+        <EmailStep form={emailForm} />
+      )}
+    </Screen>
+  );
+}
+
+/** Suggests the address of an expired session, and returns to the previous screen on success. */
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  return (
+    <QueryScreen query={useLocalState(SESSION_STATE)}>
+      {session => (
+        <SignInSteps defaultEmail={session?.email ?? ''} onSignedIn={navigation.goBack} />
+      )}
+    </QueryScreen>
   );
 }

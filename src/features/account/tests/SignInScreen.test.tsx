@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { FakeBackend } from '../../../../dev/fakeBackend/FakeBackend';
 import { createFakeServices } from '../../../../dev/standIns/createFakeServices';
 import { pressLabel, typeInto } from '../../../../test/support/screenDriver';
@@ -44,4 +45,37 @@ test('a new code can be sent when the countdown ends', async () => {
 
   expect(await screen.findByText('New code sent')).toBeOnTheScreen();
   expect(screen.getByText('Send a new code in 1:00')).toBeOnTheScreen();
+});
+
+test('a new code empties the field', async () => {
+  const { services } = await openSignIn();
+  await submitEmail();
+  await typeInto('Code', '1111');
+  services.clock.advanceTime(60_000);
+
+  await pressLabel('Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+});
+
+test('Back from the code step keeps the address', async () => {
+  await openSignIn();
+  await submitEmail('painter@example.com');
+  await screen.findByLabelText('Code');
+
+  await pressLabel('Back');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('painter@example.com');
+});
+
+test('the code step mounts no new KeyboardAvoidingView', async () => {
+  await openSignIn();
+  await screen.findByLabelText('E-mail');
+  const mountSpy = jest.spyOn(KeyboardAvoidingView.prototype, 'componentDidMount');
+
+  await submitEmail();
+
+  await screen.findByLabelText('Code');
+  expect(mountSpy).toHaveBeenCalledTimes(0);
 });

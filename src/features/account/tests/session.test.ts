@@ -13,12 +13,14 @@ import { signIn } from '../application/signIn';
 import { signOut } from '../application/signOut';
 import { codeFormSchema, emailFormSchema } from '../domain/signInForms';
 
-test.each(['1234 5678', ' 1234-5678\n', 'Your code is 12345678.'])(
-  'the code "%s" is read',
-  code => {
-    expect(codeFormSchema.parse({ code })).toEqual({ code: '12345678' });
-  },
-);
+test.each([
+  '1234 5678',
+  ' 1234-5678\n',
+  'Your code is 12345678.',
+  'Your code is 12345678. Enter it within 10 minutes.',
+])('the code "%s" is read', code => {
+  expect(codeFormSchema.parse({ code })).toEqual({ code: '12345678' });
+});
 
 test('an address is trimmed and lower-cased', () => {
   expect(emailFormSchema.parse({ email: ' Painter@Example.com ' })).toEqual({ email: EMAIL });
