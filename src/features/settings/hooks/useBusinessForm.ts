@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { Business } from '../../../shared/domain/entities/business';
+import { pickChangedFields } from '../../../shared/domain/pickChangedFields';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useAction } from '../../../shared/ui';
 import { saveBusiness, type LogoChange } from '../application/saveBusiness';
@@ -11,7 +12,6 @@ import {
   type BusinessFields,
   type BusinessFormValues,
 } from '../domain/businessForm';
-import { pickChangedFields } from '../../../shared/domain/pickChangedFields';
 
 export interface BusinessForm {
   control: Control<BusinessFormValues, unknown, BusinessFields>;
@@ -33,23 +33,23 @@ export function useBusinessForm(business: Business): BusinessForm {
     defaultValues: toBusinessFormValues(initialBusiness, locale),
   });
 
+  async function saveFields(fields: BusinessFields, onSaved: () => unknown): Promise<void> {
+    const changes = pickChangedFields(initialBusiness, fields);
+    const isSaved = await runAction(
+      () => saveBusiness(dependencies, changes, logoChange),
+      'Business details saved',
+    );
+    if (isSaved) {
+      await onSaved();
+    }
+  }
+
   return {
     control,
     savedLogoFileName: business.logoFileName,
     logoChange,
     setLogoChange,
     isDirty: formState.isDirty || logoChange !== 'keep',
-    submit: onSaved =>
-      handleSubmit(async fields => {
-        const changes = pickChangedFields(initialBusiness, fields);
-        if (
-          await runAction(
-            () => saveBusiness(dependencies, changes, logoChange),
-            'Business details saved',
-          )
-        ) {
-          await onSaved();
-        }
-      })(),
+    submit: onSaved => handleSubmit(fields => saveFields(fields, onSaved))(),
   };
 }

@@ -35,3 +35,12 @@ test('a denied photo permission links to the system settings', async () => {
 
   await waitFor(() => expect(services.links.openedUrls).toEqual(['app-settings:']));
 });
+
+test('Skip with typed text asks first', async () => {
+  await renderApp({ isOnboarded: false });
+  await typeInto('Business name', 'True Li');
+
+  await pressLabel('Skip');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
+import { createSearchMatcher, normalizeSearchText } from '../../domain/text';
 import { ListGroup } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
@@ -63,13 +64,13 @@ function SelectSheet<Value extends string>({
     );
   }
 
-  const searchText = query.trim().toLowerCase();
+  const matchesSearch = createSearchMatcher(query);
   return (
     <SheetList
       title={title}
       onClose={onClose}
       items={options.filter(({ label, description = '' }) =>
-        `${label} ${description}`.toLowerCase().includes(searchText),
+        matchesSearch(normalizeSearchText(`${label} ${description}`)),
       )}
       getKey={option => option.value}
       renderItem={renderOption}
