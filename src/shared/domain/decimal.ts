@@ -1,7 +1,10 @@
+import { codes as listCurrencyCodes } from 'currency-codes';
 import { memoize } from './memoize';
 
 const CURRENCY_SYMBOL = '[A-Z]{0,3}[$¢-¥\\u20a0-\\u20cf]';
-const AFFIXES = new RegExp(`^${CURRENCY_SYMBOL}\\s*|\\s*(%|${CURRENCY_SYMBOL})$`, 'g');
+const CURRENCY_ABBREVIATION = '(?:[Kk]r|Fr|Rs|Rp)\\.?|RM?|zł|Kč|Ft|lei';
+const CURRENCY = [CURRENCY_SYMBOL, ...listCurrencyCodes(), CURRENCY_ABBREVIATION].join('|');
+const AFFIXES = new RegExp(`^(?:${CURRENCY})\\s*|\\s*(?:%|${CURRENCY})$`, 'g');
 
 // Group 1 is the integer part, plain or grouped by one separator; group 3 is the fraction.
 const POINT_DECIMAL = /^([1-9]\d{0,2}([, '’])(?:\d{2,3}\2)*\d{3}|\d*)(?:\.(\d*))?$/;

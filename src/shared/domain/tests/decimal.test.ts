@@ -15,6 +15,12 @@ describe.each(['en-US', 'de-DE', 'fr-FR'])('in %s', locale => {
     ['1,25,000', 125000],
     ['$1,250.00', 1250],
     ['CA$ 12', 12],
+    ['CHF 12.50', 12.5],
+    ['12.50 USD', 12.5],
+    ['12 kr', 12],
+    ['12,50 zł', 12.5],
+    ['Rs.450', 450],
+    ['R12', 12],
     ['8%', 8],
     ['8 %', 8],
     ['  7  ', 7],
@@ -25,12 +31,24 @@ describe.each(['en-US', 'de-DE', 'fr-FR'])('in %s', locale => {
     expect(parseDecimal(text, locale)).toBe(expected);
   });
 
-  test.each(['12abc', '1.2.3', '', '.', '$', '1e5', '1 2', '1,2,3', '--5', '1/2', '10²'])(
-    '%j is not a number',
-    text => {
-      expect(parseDecimal(text, locale)).toBeNull();
-    },
-  );
+  test.each([
+    '12abc',
+    '12 ABC',
+    '12k',
+    'CHF',
+    '1.2.3',
+    '',
+    '.',
+    '$',
+    '1e5',
+    '1 2',
+    '1,2,3',
+    '--5',
+    '1/2',
+    '10²',
+  ])('%j is not a number', text => {
+    expect(parseDecimal(text, locale)).toBeNull();
+  });
 
   test('a value with three decimals reads back from its field text', () => {
     expect(parseDecimal(formatDecimalInput(1.125, locale), locale)).toBe(1.125);
