@@ -4,6 +4,7 @@ import type { Customer } from './entities/customer';
 import type { Payment } from './entities/payment';
 import { GroupIndex } from './GroupIndex';
 import { subtractAmount, sumAmounts } from './money';
+import { removeNumberPadding } from './numbering';
 import { compareStrings, mergeSorted } from './ordering';
 import { normalizeSearchText } from './text';
 
@@ -167,7 +168,7 @@ export class DocumentIndex {
       balanceDue,
       convertedInvoiceId,
       searchText: normalizeSearchText(
-        `${summary.number} ${customerName ?? ''} ${currentName ?? ''}`,
+        [summary.number, removeNumberPadding(summary.number), customerName, currentName].join(' '),
       ),
       // Not first: a leading spread gives each item its own hidden class, which slows every search.
       ...summary,

@@ -5,6 +5,11 @@ export function formatDocumentNumber(prefix: string, counter: number): string {
   return `${prefix}${String(counter).padStart(4, '0')}`;
 }
 
+/** "INV-0027" as people say it: "INV-27". */
+export function removeNumberPadding(number: string): string {
+  return number.replace(/(^|\D)0+(?=\d+$)/, '$1');
+}
+
 /** Returns the next free number, and the business with its counter moved past that number. */
 export function allocateNumber(
   business: Business,

@@ -1,4 +1,4 @@
-// Letters whose stroke or ligature Unicode does not decompose, and the keyboard's curly apostrophe.
+// Letters whose stroke or ligature Unicode does not decompose.
 const SEARCH_REPLACEMENTS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
@@ -7,15 +7,17 @@ const SEARCH_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
-  '’': "'",
 };
 
-/** Removes case, accents and extra spaces. Apply it to both the query and the searched text. */
+/**
+ * Removes case, accents, extra spaces, and the punctuation that people leave out of a name or a
+ * number. Apply it to both the query and the searched text.
+ */
 export function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036føłđıßæœ’]/g, character => SEARCH_REPLACEMENTS[character] ?? '')
+    .replace(/[\u0300-\u036føłđıßæœ'’#-]/g, character => SEARCH_REPLACEMENTS[character] ?? '')
     .replace(/\s+/g, ' ')
     .trim();
 }
