@@ -27,7 +27,7 @@ async function prepareDocumentWrite(
   now: Date,
 ): Promise<PreparedWrite> {
   const index = await cache.getDocumentIndex();
-  const document = stampRecord(write, index.findItem(write.record.id), now);
+  const document = stampRecord(write, index.findSummary(write.record.id), now);
   const summary = summarizeDocument(document);
   return {
     entries: [
@@ -46,7 +46,9 @@ async function prepareWrite(
   if (write.collection === 'documents') {
     return prepareDocumentWrite(cache, write, now);
   }
-  const index = await cache.getDocumentIndex();
+  // Other collections are saved without waiting for a long list to load.
+  const isIndexed = write.collection === 'payments' || write.collection === 'customers';
+  const index = isIndexed ? await cache.getDocumentIndex() : null;
   const records: Map<string, Entity> = await cache.getCollection(write.collection);
   const previous = records.get(write.record.id);
   if (write.isEdit && dequal(previous, { ...write.record, updatedAt: previous?.updatedAt })) {
@@ -60,9 +62,9 @@ async function prepareWrite(
     updateCache: () => {
       records.set(record.id, record);
       if (write.collection === 'payments') {
-        index.setPayment({ ...write.record, updatedAt });
+        index?.setPayment({ ...write.record, updatedAt });
       } else if (write.collection === 'customers') {
-        index.setCustomer({ ...write.record, updatedAt });
+        index?.setCustomer({ ...write.record, updatedAt });
       }
     },
   };

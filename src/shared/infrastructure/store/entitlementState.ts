@@ -20,6 +20,7 @@ export const ENTITLEMENT_STATE: LocalState<Entitlement> = {
 
 export async function isFreeLimitReached(store: RecordStore): Promise<boolean> {
   const { isPro } = await store.getState(ENTITLEMENT_STATE);
-  const index = await store.getDocumentIndex();
-  return !canAddDocument(index.countLiveDocuments(), isPro);
+  // With Pro the count does not matter, so New document need not wait for a long list to load.
+  const liveCount = isPro ? 0 : (await store.getDocumentIndex()).countLiveDocuments();
+  return !canAddDocument(liveCount, isPro);
 }

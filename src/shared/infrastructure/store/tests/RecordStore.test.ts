@@ -99,6 +99,17 @@ test('the list reads no document body', async () => {
   expect(getMany.mock.calls.flat(2)).not.toContain('documents/quote-1');
 });
 
+test('saving the rates reads no summary', async () => {
+  const { store, storage } = await reopenStore(
+    await createTestDependencies({ documents: [buildQuote()] }),
+  );
+  const getMany = jest.spyOn(storage, 'getMany');
+
+  await store.saveRecord('rates', { ...(await store.getRates()), laborPerHour: 70 });
+
+  expect(getMany.mock.calls.flat(2)).not.toContain('summaries/quote-1');
+});
+
 test('a collection of more than 999 records opens whole', async () => {
   const customers = Array.from({ length: 1200 }, (_, index) =>
     buildCustomer({ id: `customer-${index}` }),
