@@ -8,6 +8,7 @@ import {
   submitEmail,
 } from '../e2e/support/account';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
+import { pressButton } from '../e2e/support/pressButton';
 import {
   buildBusiness,
   buildCustomer,
@@ -17,7 +18,6 @@ import {
   buildQuote,
 } from '../support/builders';
 import { test } from './support/fixtures';
-import { pressButton } from '../e2e/support/pressButton';
 
 const BACKUP_URL = '**/api/backup';
 
@@ -88,6 +88,24 @@ test('backup in progress', async ({ page, openApp, captureScreen, inboxUrl }) =>
   await pressButton(page, 'Back up now');
   await waitForText(page, /Sending/);
   await captureScreen('account-progress');
+});
+
+test('restore in progress', async ({ page, openApp, captureScreen, inboxUrl }) => {
+  await openApp({ data: 'sample' });
+  await signIn(page, inboxUrl, createEmail());
+  await createBackup(page);
+  await page.evaluate(() => {
+    window.brushbook.files.writeFile = () => new Promise(() => undefined);
+  });
+
+  await pressButton(page, /Restore from backup/);
+  await pressButton(page, 'Restore');
+  await waitForText(page, /Bringing your work back/);
+  await captureScreen('account-restore-progress');
+
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await captureScreen('documents-restoring');
 });
 
 test('combining two phones', async ({ page, openApp, captureScreen, inboxUrl }) => {

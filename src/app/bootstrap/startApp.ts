@@ -12,6 +12,7 @@ export interface StartedApp {
 
 export async function startApp(services: Services): Promise<StartedApp> {
   const dependencies = { ...services, store: await openAppStore(services) };
-  await resumeInterruptedRestore(dependencies);
+  // Not awaited: a large restore takes many seconds, and the store is safe to use during one.
+  void resumeInterruptedRestore(dependencies);
   return { dependencies, queryClient: createQueryClient(dependencies.store) };
 }

@@ -1,3 +1,4 @@
+import { getBackupActivity } from '../infrastructure/BackupActivity';
 import { PENDING_RESTORE_STATE, updateBackupMeta } from '../infrastructure/backupState';
 import { deleteJournal, readJournal } from '../infrastructure/restoreJournal';
 import type { StorageDependencies } from './BackupDependencies';
@@ -11,6 +12,7 @@ export async function finishPendingRestore(dependencies: StorageDependencies): P
   const { store, files } = dependencies;
   const pending = await store.getState(PENDING_RESTORE_STATE);
   if (pending) {
+    getBackupActivity(store).reportProgress('restoring', 0.5);
     const batches = await readJournal(files, pending.journalFileCount).catch(() => null);
     if (batches) {
       await finishRestore(dependencies, batches);

@@ -4,10 +4,11 @@ import {
   CHANGE_COUNT_STATE,
   type RecordStore,
 } from '../../../shared/infrastructure/store/RecordStore';
-import { filterDocuments } from '../domain/filterDocuments';
+import { findCollisions } from '../domain/findCollisions';
 import type { Settings } from '../domain/mergeSettings';
 import { createRecordKey } from '../domain/recordKeys';
-import { findCollisions, type RestoreSummary } from '../domain/restoreSummary';
+import type { RestoreSummary } from '../domain/restoreSummary';
+import { selectDocuments } from '../domain/selectDocuments';
 import { yieldToEventLoop } from '../domain/yieldToEventLoop';
 import { getBackupActivity } from '../infrastructure/BackupActivity';
 import {
@@ -97,7 +98,7 @@ export async function finishRestore(
     getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
     await yieldToEventLoop();
   }
-  const remoteDocuments = batches.flatMap(({ records }) => filterDocuments(records));
+  const remoteDocuments = batches.flatMap(({ records }) => selectDocuments(records));
   await renumberDrafts(store, remoteDocuments);
   await undeleteReferencedCustomers(store);
   const summary = await saveRevision(store, remoteTimestamps);

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { RecordStore } from '../../../shared/infrastructure/store/RecordStore';
-import { filterDocuments } from '../domain/filterDocuments';
 import { mergeRecord } from '../domain/mergeRecord';
+import { selectDocuments } from '../domain/selectDocuments';
 import { yieldToEventLoop } from '../domain/yieldToEventLoop';
 import { getPendingRestore, PENDING_RESTORE_STATE } from '../infrastructure/backupState';
 import type { BatchedCollectionName, RestoreBatch } from '../infrastructure/restoreJournal';
@@ -38,8 +38,8 @@ export function mergeBatch<Name extends BatchedCollectionName>(
       ...(await keepReplacedVersions(
         store,
         transaction,
-        filterDocuments(localRecords),
-        filterDocuments(records),
+        selectDocuments(localRecords),
+        selectDocuments(records),
       )),
     ];
     if (transaction.recordWrites.length > 0) {

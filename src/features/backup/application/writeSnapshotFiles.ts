@@ -1,5 +1,9 @@
 import { splitIntoChunks } from '../../../shared/domain/chunks';
-import { COLLECTION_NAMES } from '../../../shared/domain/collections';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Records,
+} from '../../../shared/domain/collections';
 import type { Business } from '../../../shared/domain/entities/business';
 import { EPOCH } from '../../../shared/domain/entities/entity';
 import { getLogoFile } from '../../../shared/domain/logo';
@@ -28,11 +32,20 @@ export interface SnapshotManifest {
   missingKeys: string[];
 }
 
+interface Checkpoint {
+  /** The documents whose body is stored. */
+  documentIds: string[];
+  /** The documents that have a summary, with or without a body. */
+  summaryIds: string[];
+  business: Business;
+  collections: { name: CollectionName; records: Records[CollectionName][] }[];
+}
+
 /** Reads, between two transactions, everything but the document bodies. */
-function readCheckpoint(store: RecordStore) {
+function readCheckpoint(store: RecordStore): Promise<Checkpoint> {
   return store.runTransaction(async () => ({
     documentIds: await store.listDocumentIds(),
-    indexItems: (await store.getDocumentIndex()).listItems(),
+    summaryIds: (await store.getDocumentIndex()).listItems().map(item => item.id),
     business: await store.getBusiness(),
     collections: await Promise.all(
       CACHED_COLLECTION_NAMES.map(async name => ({ name, records: await store.listRecords(name) })),
@@ -48,6 +61,28 @@ async function copyLogo(files: FileService, { logoFileName }: Business): Promise
   }
   await files.writeFile(LOGO_COPY_FILE, await files.readFile(logo, 'base64'), 'base64');
   return true;
+}
+
+async function listMissingKeys(
+  store: RecordStore,
+  missingDocumentIds: string[],
+  business: Business,
+  hasLogo: boolean,
+): Promise<string[]> {
+  const missingKeys = new Set([
+    ...(await store.listUnreadableRecords()).map(({ collection, id }) =>
+      createRecordKey(collection, id),
+    ),
+    ...missingDocumentIds.map(id => createRecordKey('documents', id)),
+  ]);
+  // Allocating a number stores the default Business in place of an unreadable one.
+  if (business.updatedAt === EPOCH) {
+    missingKeys.add(createRecordKey('business', business.id));
+  }
+  if (business.logoFileName !== null && !hasLogo) {
+    missingKeys.add(createRecordKey('logo', business.logoFileName));
+  }
+  return [...missingKeys];
 }
 
 export async function deleteSnapshotFiles(files: FileService): Promise<void> {
@@ -88,7 +123,7 @@ export async function writeSnapshotFiles(
     remainingIds = checkpoint.documentIds.filter(id => !requestedIds.has(id));
   }
 
-  const { business, collections, indexItems } = checkpoint;
+  const { business, collections, summaryIds } = checkpoint;
   const hasLogo = await copyLogo(files, business);
   for (const { name, records } of collections) {
     await writer.writeText(encoder.beginCollection(name));
@@ -101,20 +136,7 @@ export async function writeSnapshotFiles(
   }
   await writer.close();
 
-  const missingKeys = new Set([
-    ...(await store.listUnreadableRecords()).map(({ collection, id }) =>
-      createRecordKey(collection, id),
-    ),
-    ...[...requestedIds, ...indexItems.map(item => item.id)]
-      .filter(id => !writtenIds.has(id))
-      .map(id => createRecordKey('documents', id)),
-  ]);
-  // Allocating a number stores the default Business in place of an unreadable one.
-  if (business.updatedAt === EPOCH) {
-    missingKeys.add(createRecordKey('business', business.id));
-  }
-  if (business.logoFileName !== null && !hasLogo) {
-    missingKeys.add(createRecordKey('logo', business.logoFileName));
-  }
-  return { changeCount, hasLogo, missingKeys: [...missingKeys] };
+  const missingIds = [...requestedIds, ...summaryIds].filter(id => !writtenIds.has(id));
+  const missingKeys = await listMissingKeys(store, missingIds, business, hasLogo);
+  return { changeCount, hasLogo, missingKeys };
 }

@@ -8,7 +8,8 @@ import { Text } from '../../../shared/ui';
 import type { BackupMeta } from '../domain/backupMeta';
 import { useBackupProblem } from '../hooks/useBackupProblem';
 import { useBackupTimeText, useIsBackupRunning } from '../hooks/useBackupStatus';
-import { ProgressCard, StatusCard } from './StatusCard';
+import { ProgressCard } from './ProgressCard';
+import { StatusCard } from './StatusCard';
 
 export function BackupStatusCard({ meta }: { meta: BackupMeta }): ReactElement {
   const { data: changeCount = meta.backedUpChangeCount } = useLocalState(CHANGE_COUNT_STATE);

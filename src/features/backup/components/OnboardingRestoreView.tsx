@@ -7,7 +7,8 @@ import { hasErrorCode } from '../../../shared/infrastructure/api/ApiError';
 import { Button, Screen } from '../../../shared/ui';
 import { RESTORE_FAILURE_MESSAGE } from '../hooks/useBackupActions';
 import { useOnboardingRestore } from '../hooks/useOnboardingRestore';
-import { ProgressCard, StatusCard } from './StatusCard';
+import { ProgressCard } from './ProgressCard';
+import { StatusCard } from './StatusCard';
 
 const TITLE = 'Restore from a backup';
 

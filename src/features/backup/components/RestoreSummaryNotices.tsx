@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useLocalState } from '../../../shared/infrastructure/query/storeQueries';
 import { Notice, useAction } from '../../../shared/ui';
-import { describeChanges, describeCollisions } from '../domain/restoreSummary';
+import { describeChanges, describeCollisions } from '../domain/restoreSummaryText';
 import { useIsBackupRunning } from '../hooks/useBackupStatus';
 import { RESTORE_SUMMARY_STATE } from '../infrastructure/backupState';
 

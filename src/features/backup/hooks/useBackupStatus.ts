@@ -19,6 +19,15 @@ export function useIsBackupRunning(): boolean {
   return useSyncExternalStore(activity.subscribe, () => activity.getProgress() !== null);
 }
 
+/** Whether a downloaded backup is being merged, so that the list is still incomplete. */
+export function useIsRestoring(): boolean {
+  const activity = getBackupActivity(useDependencies().store);
+  return useSyncExternalStore(
+    activity.subscribe,
+    () => activity.getProgress()?.stage === 'restoring',
+  );
+}
+
 /** The session, expired or not, and what the phone knows about that account's backup. */
 export function useBackupAccount(): { session: Session | null; meta: BackupMeta } {
   const { data: session = null } = useLocalState(SESSION_STATE);

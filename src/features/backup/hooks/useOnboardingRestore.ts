@@ -6,7 +6,7 @@ import { useLocalState } from '../../../shared/infrastructure/query/storeQueries
 import { IS_ONBOARDED_STATE } from '../../../shared/infrastructure/store/onboardingState';
 import { useToast } from '../../../shared/ui';
 import { restoreBackup } from '../application/restoreBackup';
-import { describeChanges } from '../domain/restoreSummary';
+import { describeChanges } from '../domain/restoreSummaryText';
 import { useSettingsChooser } from './useSettingsChooser';
 
 interface OnboardingRestore {

@@ -79,7 +79,7 @@ test('a backup whose response was lost is combined, not overwritten', async () =
 });
 
 describe('a document made for a new customer while the snapshot is read', () => {
-  async function backUpDuringEdit() {
+  async function createBackupDuringEdit() {
     const phone = await createPhone({ business: [buildBusiness()], documents: buildQuotes(25) });
     let edit: Promise<unknown> | undefined;
     const activity = getBackupActivity(phone.store);
@@ -98,7 +98,7 @@ describe('a document made for a new customer while the snapshot is read', () => 
   }
 
   test('is backed up with its counter and its customer', async () => {
-    const backup = await readBackup((await backUpDuringEdit()).backend);
+    const backup = await readBackup((await createBackupDuringEdit()).backend);
 
     expect(backup.documents.at(-1)).toMatchObject({ id: 'new-quote', number: 'Q-0001' });
     expect(backup.business[0]!.nextQuoteNo).toBe(2);
@@ -106,7 +106,7 @@ describe('a document made for a new customer while the snapshot is read', () => 
   });
 
   test('leaves the store marked as changed', async () => {
-    const phone = await backUpDuringEdit();
+    const phone = await createBackupDuringEdit();
 
     expect((await getMeta(phone)).backedUpChangeCount).toBeLessThan(
       await phone.store.getState(CHANGE_COUNT_STATE),

@@ -15,7 +15,7 @@ import { recordAnswer } from '../../documents/application/recordAnswer';
 import { recordPayment } from '../../documents/application/recordPayment';
 import { saveDocument } from '../../documents/application/saveDocument';
 import { createBackup } from '../application/createBackup';
-import { describeCollisions } from '../domain/restoreSummary';
+import { describeCollisions } from '../domain/restoreSummaryText';
 import { createTwoPhones, listDocuments, restorePhone, type Phone } from './phones';
 
 const PAYMENT = { amount: 200, date: '2027-03-10', method: 'check', note: '' } as const;
@@ -160,6 +160,19 @@ describe('a changed currency', () => {
 
     expect(await transferBackup(later, earlier)).toEqual([]);
   });
+});
+
+test('two sent invoices of one quote are described when they share a number', async () => {
+  const quote = buildQuote({ status: 'accepted' });
+  const invoice = buildInvoice({ ...SENT, sourceQuoteId: 'quote-1' });
+  const { first, second } = await createTwoPhones(
+    { documents: [quote, invoice] },
+    { documents: [quote, { ...invoice, id: 'invoice-2' }] },
+  );
+
+  expect(await transferBackup(first, second)).toContainEqual(
+    expect.stringContaining('Q-0001 became 2 invoices numbered INV-0001.'),
+  );
 });
 
 describe('payments from two phones', () => {

@@ -8,7 +8,7 @@ import {
 import { recordPayment } from '../../documents/application/recordPayment';
 import { saveDocument } from '../../documents/application/saveDocument';
 import { createBackup } from '../application/createBackup';
-import { describeChanges } from '../domain/restoreSummary';
+import { describeChanges } from '../domain/restoreSummaryText';
 import { createTwoPhones, listDocuments, restorePhone, type Phone } from './phones';
 
 const LATER = '2027-03-01T00:00:00.000Z';
