@@ -5,6 +5,7 @@ from email.utils import parseaddr
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MAX_JSON_BODY_BYTES = 16_000
 
@@ -13,13 +14,18 @@ class ConfigurationError(Exception):
     """An environment variable is missing or invalid."""
 
 
+def _validate_database_url(database_url: str) -> None:
+    if not database_url.startswith(("postgresql://", "postgres://", "postgresql+psycopg://")):
+        raise ValidationError("Must start with postgresql://.")
+    try:
+        make_url(database_url)
+    except (ArgumentError, ValueError):
+        # The exception's text is omitted, because it can quote a part of the password.
+        raise ValidationError("Must have a numeric port and a percent-encoded password.") from None
+
+
 class EnvironmentSchema(Schema):
-    DATABASE_URL = fields.String(
-        required=True,
-        validate=validate.Regexp(
-            r"postgres(ql)?(\+psycopg)?://", error="Must start with postgresql://."
-        ),
-    )
+    DATABASE_URL = fields.String(required=True, validate=_validate_database_url)
     SECRET_KEY = fields.String(required=True, validate=validate.Length(min=32))
     MAIL_SERVER = fields.String(required=True)
     MAIL_PORT = fields.Integer(load_default=587, validate=validate.Range(1, 65535))

@@ -124,7 +124,7 @@ def test_base_revision_is_ignored_when_no_backup_exists(client, auth_headers):
 
 @pytest.mark.parametrize("has_backup", [False, True])
 @pytest.mark.parametrize("writer_count", [2, 10])
-def test_exactly_one_concurrent_backup_wins(app, client, auth_headers, writer_count, has_backup):
+def test_only_one_concurrent_upload_succeeds(app, client, auth_headers, writer_count, has_backup):
     revision = put_backup(client, auth_headers).json["revision"] if has_backup else None
 
     def put_indexed_document(client, index):

@@ -21,6 +21,7 @@ def test_missing_variable_is_named(name):
     [
         ("SECRET_KEY", "s" * 31),
         ("DATABASE_URL", "sqlite:///brushbook.db"),
+        ("DATABASE_URL", "postgresql://brushbook:p@ss:word@db.example/brushbook"),
         ("MAIL_PORT", "smtp"),
         ("MAIL_USE_TLS", "maybe"),
         ("UPLOADS_PER_USER_PER_HOUR", "-5"),

@@ -91,7 +91,7 @@ def test_new_code_resets_the_attempt_count(client, smtp, clock):
     assert verify_code(client, request_code(client, smtp)).status_code == 200
 
 
-def test_20_parallel_wrong_guesses_use_five_attempts(app, client, smtp):
+def test_20_parallel_wrong_codes_count_as_five_attempts(app, client, smtp):
     wrong_code = build_wrong_code(request_code(client, smtp))
 
     responses = send_concurrently(app, 20, lambda client, _: verify_code(client, wrong_code))
@@ -100,7 +100,7 @@ def test_20_parallel_wrong_guesses_use_five_attempts(app, client, smtp):
     assert sorted(map(get_error, responses)) == expected_errors
 
 
-def test_parallel_correct_guesses_create_one_session(app, client, smtp):
+def test_parallel_verifications_of_one_code_create_one_session(app, client, smtp):
     code = request_code(client, smtp)
 
     responses = send_concurrently(app, 10, lambda client, _: verify_code(client, code))
