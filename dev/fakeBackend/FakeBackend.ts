@@ -13,7 +13,7 @@ export const CANNED_CODE = '24681357';
 const MAX_CODE_ATTEMPTS = 5;
 const IMAGE_SIGNATURES_BASE64 = ['iVBORw0KGg', '/9j/'];
 
-const emailSchema = z.string().trim().toLowerCase().regex(z.regexes.unicodeEmail);
+const emailSchema = z.string().trim().toLowerCase().regex(z.regexes.html5Email).regex(/@.+\./);
 const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: z.string() });
 const envelopeSchema = z.object({

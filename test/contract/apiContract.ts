@@ -72,9 +72,11 @@ function createWrongCode(code: string) {
 
 /** The behavior that the app relies on, by test title. Jest and Playwright both run it. */
 export const API_CONTRACT: Record<string, (target: ContractTarget) => Promise<void>> = {
-  'a malformed address is refused': async target => {
-    const result = await createApi(target).POST('/auth/request-code', { body: { email: 'x' } });
-    assertError(result, '422 validation_failed');
+  'a malformed or non-ASCII address is refused': async target => {
+    for (const email of ['painter', 'painter@example', 'zoë@example.com']) {
+      const result = await createApi(target).POST('/auth/request-code', { body: { email } });
+      assertError(result, '422 validation_failed');
+    }
   },
 
   'an address is one user in any letter case': async target => {
@@ -90,7 +92,7 @@ export const API_CONTRACT: Record<string, (target: ContractTarget) => Promise<vo
     assertError(await verifyCode(target, email, code), '400 invalid_code');
   },
 
-  'five wrong guesses use up a code': async target => {
+  'five failed attempts invalidate a code': async target => {
     const email = createEmail();
     const code = await requestCode(target, email);
     for (let attempt = 0; attempt < 5; attempt += 1) {
@@ -113,7 +115,7 @@ export const API_CONTRACT: Record<string, (target: ContractTarget) => Promise<vo
     assertError(await second.api.GET('/backup'), '404 backup_not_found');
   },
 
-  'a backup comes back as it was sent': async target => {
+  'a download equals the upload': async target => {
     const { api } = await signIn(target);
     const { data: receipt } = await putBackup(api, { logo: Buffer.from(PNG_BASE64, 'base64') });
     const { data } = await api.GET('/backup');
@@ -148,7 +150,7 @@ export const API_CONTRACT: Record<string, (target: ContractTarget) => Promise<vo
     assert.equal((await putBackup(api, { baseRevision: randomUUID() })).response.status, 200);
   },
 
-  'of two concurrent uploads exactly one wins': async target => {
+  'of two concurrent uploads exactly one succeeds': async target => {
     const { api } = await signIn(target);
     const results = await Promise.all([putBackup(api), putBackup(api)]);
     assert.equal(

@@ -23,19 +23,25 @@ const USER_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
     "The e-mail couldn't be sent. Check the address, or try again in a few minutes.",
 };
 
+/** These statuses have one meaning, also when a proxy sends them without the API's error body. */
+const CODES_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {
+  401: 'unauthorized',
+  413: 'payload_too_large',
+};
+
 function describeRateLimit(retryAfterSeconds: number): string {
   const minuteCount = Math.max(1, Math.ceil(retryAfterSeconds / 60));
   return `Too many tries for now. Try again in ${formatCount(minuteCount, 'minute')}.`;
 }
 
-/** A response with an error status. `code` is undefined when a proxy answered for the server. */
+/** A response with an error status. `code` may be undefined when a proxy answered for the server. */
 export class ApiError extends UserFacingError {
   readonly code: ApiErrorCode | undefined;
   /** The Retry-After header, or 0. */
   readonly retryAfterSeconds: number;
 
   constructor(response: Response, body: ApiErrorBody | undefined) {
-    const code = response.status === 401 ? 'unauthorized' : body?.code;
+    const code = CODES_BY_STATUS[response.status] ?? body?.code;
     const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0;
     super(
       `API request failed with status ${response.status} and code "${code}": ${body?.message}`,

@@ -92,6 +92,11 @@ test.each([
     "Brushbook's server had a problem. Try again in a few minutes.",
   ],
   [
+    "a proxy's size limit",
+    () => new Response('<html>Request Entity Too Large</html>', { status: 413 }),
+    'Your data is too large to back up. Your last backup is unchanged.',
+  ],
+  [
     'a rate limit',
     () => createErrorResponse(429, 'rate_limited', { 'Retry-After': '130' }),
     'Too many tries for now. Try again in 3 minutes.',
