@@ -28,6 +28,9 @@ import { mergeBatch } from './mergeBatch';
 import { renumberDrafts } from './renumberDrafts';
 import { undeleteReferencedCustomers } from './undeleteReferencedCustomers';
 
+/** Screens show a restore's records after this many batches. */
+const BATCHES_PER_REFRESH = 25;
+
 /**
  * Whether the store holds anything that the backup lacks. Uploading when it does not would give
  * the other phone a conflict over nothing.
@@ -35,15 +38,19 @@ import { undeleteReferencedCustomers } from './undeleteReferencedCustomers';
 async function isStoreAhead(
   store: RecordStore,
   remoteSettings: Settings,
-  remoteTimestamps: Map<string, string>,
+  batches: RestoreBatch[],
 ): Promise<boolean> {
   for (const name of BATCHED_COLLECTION_NAMES) {
     const records: readonly Entity[] =
       name === 'documents'
         ? (await store.getDocumentIndex()).listItems()
         : await store.listRecords(name);
+    const remoteRecords = batches.flatMap(batch =>
+      batch.collection === name ? batch.records : [],
+    );
+    const remoteTimestamps = new Map(remoteRecords.map(({ id, updatedAt }) => [id, updatedAt]));
     const isAhead = ({ id, updatedAt }: Entity): boolean =>
-      updatedAt > (remoteTimestamps.get(createRecordKey(name, id)) ?? EPOCH);
+      updatedAt > (remoteTimestamps.get(id) ?? EPOCH);
     if (records.some(isAhead)) {
       return true;
     }
@@ -54,13 +61,10 @@ async function isStoreAhead(
 }
 
 /** The restore's last write. Only from here on may a backup replace the merged revision. */
-function saveRevision(
-  store: RecordStore,
-  remoteTimestamps: Map<string, string>,
-): Promise<RestoreSummary> {
+function saveRevision(store: RecordStore, batches: RestoreBatch[]): Promise<RestoreSummary> {
   return store.runTransaction(async transaction => {
     const pending = await getPendingRestore(store);
-    const isAhead = await isStoreAhead(store, pending.settings, remoteTimestamps);
+    const isAhead = await isStoreAhead(store, pending.settings, batches);
     const collisions = findCollisions(
       await store.getDocumentIndex(),
       new Set(pending.repeatedPaymentDocumentIds),
@@ -82,26 +86,29 @@ function saveRevision(
   });
 }
 
+async function mergeBatches(store: RecordStore, batches: RestoreBatch[]): Promise<void> {
+  for (const [index, batch] of batches.entries()) {
+    await mergeBatch(store, batch);
+    // Sorting each batch into the list keeps the index from sorting all of them in one block.
+    (await store.getDocumentIndex()).listItems();
+    getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
+    await yieldToEventLoop();
+    if ((index + 1) % BATCHES_PER_REFRESH === 0) {
+      await store.publishSilentChanges();
+    }
+  }
+}
+
 /** Completes the pending restore from `batches`, however many of them were merged before. */
 export async function finishRestore(
   { store, files }: StorageDependencies,
   batches: RestoreBatch[],
 ): Promise<RestoreSummary> {
-  const remoteTimestamps = new Map<string, string>();
-  for (const [index, batch] of batches.entries()) {
-    await mergeBatch(store, batch);
-    batch.records.forEach(({ id, updatedAt }) =>
-      remoteTimestamps.set(createRecordKey(batch.collection, id), updatedAt),
-    );
-    // Sorting each batch into the list keeps the index from sorting all of them in one block.
-    (await store.getDocumentIndex()).listItems();
-    getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
-    await yieldToEventLoop();
-  }
+  await mergeBatches(store, batches).finally(() => store.publishSilentChanges());
   const remoteDocuments = batches.flatMap(({ records }) => selectDocuments(records));
   await renumberDrafts(store, remoteDocuments);
   await undeleteReferencedCustomers(store);
-  const summary = await saveRevision(store, remoteTimestamps);
+  const summary = await saveRevision(store, batches);
   // The restore is complete. The next launch deletes any file that this leaves.
   await deleteJournal(files).catch(() => undefined);
   return summary;

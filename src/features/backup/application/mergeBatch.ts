@@ -9,13 +9,13 @@ import { keepReplacedVersions } from './keepReplacedVersions';
 
 /**
  * Reads and writes in one transaction, so that an edit made during the restore is merged like any
- * other. Merging a batch again changes nothing.
+ * other. Merging a batch again changes nothing. The caller publishes the changes.
  */
 export function mergeBatch<Name extends BatchedCollectionName>(
   store: RecordStore,
   { collection, records }: RestoreBatch<Name>,
 ): Promise<void> {
-  return store.runTransaction(async transaction => {
+  return store.runSilentTransaction(async transaction => {
     const ids = records.map(record => record.id);
     const localRecords = await store.findRecords(collection, ids);
     const localById = new Map(localRecords.map(record => [record.id, record]));

@@ -121,6 +121,17 @@ test('a document made after any failed write gets a number of its own, and is ba
   );
 });
 
+test('a restore that fails publishes the batches that it merged', async () => {
+  const phone = await createCollidingPhone();
+  const collections: string[] = [];
+  phone.store.subscribe(change => void collections.push(...change.collections));
+  phone.storage.interruptAtWrite(3);
+
+  await expect(restorePhone(phone)).rejects.toThrow('partly merged');
+
+  expect(collections).toEqual(['business', 'rates', 'customers']);
+});
+
 test('a journal that cannot be written stops the restore before its first write', async () => {
   const phone = await createCollidingPhone();
   jest.spyOn(phone.files, 'writeFile').mockRejectedValue(new Error('No space left on device'));

@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { CollectionName } from '../../domain/collections';
-import type { StoreChange } from '../store/RecordStore';
+import type { StoreChange } from '../store/ChangePublisher';
 
 /** The collections that a document's status, balance and customer name derive from. */
 const DOCUMENT_SOURCES: CollectionName[] = ['documents', 'payments', 'customers'];

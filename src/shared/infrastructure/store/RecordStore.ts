@@ -13,18 +13,14 @@ import { RATES_ID, type Rates } from '../../domain/entities/rates';
 import { UnreadableRecordError } from '../../domain/errors';
 import { pickChangedFields } from '../../domain/pickChangedFields';
 import type { Clock, KeyValueStorage, Unsubscribe } from '../../domain/services';
+import { ChangePublisher, type StoreChange, type StoreListener } from './ChangePublisher';
 import { commitTransaction } from './commitTransaction';
 import { JsonStorage } from './JsonStorage';
 import { STATE_KIND, type LocalState } from './LocalState';
 import { RecordCache, SUMMARY_KIND, type CachedCollectionName } from './RecordCache';
 import { Transaction } from './Transaction';
 
-export interface StoreChange {
-  collections: CollectionName[];
-  stateIds: string[];
-}
-
-type StoreListener = (change: StoreChange) => Promise<unknown> | void;
+type Operation<Result> = (transaction: Transaction) => Result | Promise<Result>;
 
 export interface StoreOptions {
   storage: KeyValueStorage;
@@ -43,15 +39,13 @@ export const CHANGE_COUNT_STATE: LocalState<number> = {
 /** The repository of every collection. Reads include deleted records. Open it with `openStore`. */
 export class RecordStore {
   private readonly enqueue = pLimit(1);
-  private readonly listeners = new Set<StoreListener>();
+  private readonly changes = new ChangePublisher();
   private readonly storage: JsonStorage;
   private readonly cache: RecordCache;
   private readonly clock: Clock;
 
   constructor(options: StoreOptions) {
-    this.storage = new JsonStorage(options.storage, () =>
-      this.notifyListeners({ collections: [], stateIds: [] }),
-    );
+    this.storage = new JsonStorage(options.storage, () => this.changes.publish());
     this.cache = new RecordCache(this.storage, options.defaultRecords);
     this.clock = options.clock;
   }
@@ -145,23 +139,22 @@ export class RecordStore {
    * Runs `operation` while no other transaction runs, then commits its writes atomically.
    * Resolves after the listeners have. `operation` must not start another transaction.
    */
-  async runTransaction<Result>(
-    operation: (transaction: Transaction) => Result | Promise<Result>,
-  ): Promise<Result> {
-    const transaction = new Transaction();
-    const result = await this.enqueue(async () => {
-      const operationResult = await operation(transaction);
-      if (transaction.recordWrites.length > 0) {
-        transaction.setState(CHANGE_COUNT_STATE, (await this.getState(CHANGE_COUNT_STATE)) + 1);
-      }
-      await commitTransaction(this.storage, this.cache, transaction, this.clock.getNow());
-      return operationResult;
-    });
-    await this.notifyListeners({
-      collections: [...new Set(transaction.recordWrites.map(write => write.collection))],
-      stateIds: transaction.stateEntries.map(entry => entry.id),
-    });
+  async runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
+    const { result, change } = await this.commitOperation(operation);
+    await this.changes.publish(change);
     return result;
+  }
+
+  /**
+   * For the many steps of a long task. Listeners learn of its writes at the next
+   * `publishSilentChanges`, so that screens do not render after every step.
+   */
+  async runSilentTransaction(operation: Operation<void>): Promise<void> {
+    this.changes.defer((await this.commitOperation(operation)).change);
+  }
+
+  publishSilentChanges(): Promise<void> {
+    return this.changes.publishDeferred();
   }
 
   /** Flags the summary of a document whose body is unreadable. A restore brings the document back. */
@@ -175,16 +168,27 @@ export class RecordStore {
         index.setSummary(value);
       }
     });
-    await this.notifyListeners({ collections: ['documents'], stateIds: [] });
+    await this.changes.publish({ collections: ['documents'], stateIds: [] });
   }
 
   /** `listener` runs after each transaction, and when a record is found unreadable. */
   subscribe(listener: StoreListener): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.changes.subscribe(listener);
   }
 
-  private async notifyListeners(change: StoreChange): Promise<void> {
-    await Promise.all([...this.listeners].map(listener => listener(change)));
+  private commitOperation<Result>(
+    operation: Operation<Result>,
+  ): Promise<{ result: Result; change: StoreChange }> {
+    return this.enqueue(async () => {
+      const transaction = new Transaction();
+      const result = await operation(transaction);
+      if (transaction.recordWrites.length > 0) {
+        transaction.setState(CHANGE_COUNT_STATE, (await this.getState(CHANGE_COUNT_STATE)) + 1);
+      }
+      await commitTransaction(this.storage, this.cache, transaction, this.clock.getNow());
+      const collections = [...new Set(transaction.recordWrites.map(write => write.collection))];
+      const stateIds = transaction.stateEntries.map(entry => entry.id);
+      return { result, change: { collections, stateIds } };
+    });
   }
 }

@@ -56,6 +56,24 @@ test('a form that was opened before another change saves only its own', async ()
   });
 });
 
+test('the changes of silent transactions reach listeners as one', async () => {
+  const { store } = await createTestDependencies();
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  await store.runSilentTransaction(transaction =>
+    transaction.saveRecord('customers', buildCustomer()),
+  );
+  await store.runSilentTransaction(transaction =>
+    transaction.saveRecord('documents', buildQuote()),
+  );
+  await store.publishSilentChanges();
+
+  expect(listener.mock.calls).toEqual([
+    [{ collections: ['customers', 'documents'], stateIds: ['changeCount'] }],
+  ]);
+});
+
 test('a failed write leaves the cached record as it was', async () => {
   const { store, storage } = await createTestDependencies({ customers: [buildCustomer()] });
   storage.failAtWrite(1);
