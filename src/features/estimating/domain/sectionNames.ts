@@ -13,12 +13,16 @@ const CATEGORY_ROOMS: Partial<Record<PresetCategory, string[]>> = {
   cabinets: ['Kitchen', 'Bathroom', 'Laundry'],
 };
 
-/** Returns `name`, or the first of "Bedroom 2", "Bedroom 3" and so on that is not taken. */
+/** Returns `name`, or the first unused name with a higher number: "Bedroom 2", "Unit 13". */
 export function createUniqueName(name: string, existingNames: readonly string[]): string {
   const takenNames = new Set(existingNames.map(normalizeSearchText));
-  const baseName = name.replace(/ \d{1,2}$/, '');
+  const [, baseName = name, digits = '1'] = /^(.*) (\d{1,2})$/.exec(name) ?? [];
   let uniqueName = name;
-  for (let number = 2; takenNames.has(normalizeSearchText(uniqueName)); number += 1) {
+  for (
+    let number = Number(digits) + 1;
+    takenNames.has(normalizeSearchText(uniqueName));
+    number += 1
+  ) {
     uniqueName = `${baseName} ${number}`;
   }
   return uniqueName;

@@ -115,7 +115,7 @@ describe('measuring again', () => {
     expect(findLine(measureRoom(edited, { coatCount: 3 }), 'Paint walls')?.coatCount).toBe(2);
   });
 
-  test('keeps the order, and lines added by hand', () => {
+  test('keeps the order, and manually added lines', () => {
     const { section, lineItems } = createRoom();
     const reordered = [buildLineItem({ description: 'Closet' }), ...lineItems].reverse();
 

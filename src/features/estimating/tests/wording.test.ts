@@ -2,7 +2,7 @@ import { DEFAULT_RATES } from '../../../shared/domain/entities/rates';
 import { getBuiltInPreset } from '../../presets/domain/builtInPresets';
 import { createMeasuredSection, createUnmeasuredSection } from '../domain/createSection';
 import { formatSectionSize } from '../../../shared/domain/measurement/formatSize';
-import { formatRule } from '../../../shared/domain/measurement/labels';
+import { formatRule, getCountNoun } from '../../../shared/domain/measurement/labels';
 import { createUniqueName, suggestSectionNames } from '../domain/sectionNames';
 
 const ROOM = getBuiltInPreset('preset-interiorRoom');
@@ -48,11 +48,22 @@ test.each([
   },
 );
 
+test.each([
+  ['Drawers', 'drawer'],
+  ['Patches', 'patch'],
+  ['Vanities', 'vanity'],
+  ['Shelves', 'shelf'],
+  ['Glass', 'glass'],
+])('the singular of %s is "%s"', (workUnitLabel, expected) => {
+  expect(getCountNoun('workUnitCount', 1, { ...ROOM, workUnitLabel })).toBe(expected);
+});
+
 describe('section names', () => {
   test.each([
     ['Bedroom', ['Kitchen'], 'Bedroom'],
     ['Bedroom', [' bedroom'], 'Bedroom 2'],
     ['Bedroom 2', ['Bedroom', 'Bedroom 2'], 'Bedroom 3'],
+    ['Unit 12', ['Unit 12'], 'Unit 13'],
   ])('"%s" beside %j becomes "%s"', (name, existingNames, expected) => {
     expect(createUniqueName(name, existingNames)).toBe(expected);
   });

@@ -75,6 +75,14 @@ const UNIT_WORDING: Record<Unit, { plural: string; perUnit: string }> = {
   flat: { plural: 'charged', perUnit: 'for each one charged' },
 };
 
+/** The first match applies. */
+const SINGULAR_RULES = [
+  { suffix: /ies$/, replacement: 'y' },
+  { suffix: /lves$/, replacement: 'lf' },
+  { suffix: /(ch|sh|x|ss)es$/, replacement: '$1' },
+  { suffix: /([^s])s$/, replacement: '$1' },
+];
+
 export function getSurfaceLabel(surface: Surface, { category }: LabelContext): string {
   return surface === 'walls' && category === 'exterior' ? 'Siding' : SURFACE_LABELS[surface];
 }
@@ -98,10 +106,15 @@ export function getBasisLabel(basis: QuantityBasis, context: LabelContext): stri
   return isCountBasis(basis) ? getCountLabel(basis, context) : getSizeWording(basis, context).label;
 }
 
+function toSingular(plural: string): string {
+  const rule = SINGULAR_RULES.find(({ suffix }) => suffix.test(plural));
+  return rule ? plural.replace(rule.suffix, rule.replacement) : plural;
+}
+
 /** "doors", or "door" for a `value` of 1. */
 export function getCountNoun(count: Count, value: number, context: LabelContext): string {
   const plural = getCountLabel(count, context).toLowerCase();
-  return value === 1 ? plural.replace(/(ch|sh|x|ss)es$|s$/, '$1') : plural;
+  return value === 1 ? toSingular(plural) : plural;
 }
 
 /** What a rule's rate counts: "sq ft of wall an hour", "hours per door". */
