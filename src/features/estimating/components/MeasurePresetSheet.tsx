@@ -68,6 +68,7 @@ export function MeasurePresetSheet({
           : undefined
       }
       onClose={onClose}
+      hasUnsavedChanges={choice.isTyped && !suggestions.includes(choice.name)}
     >
       <SectionNameChips suggestions={suggestions} value={choice} onChange={changeName} />
     </MeasurementSheet>

@@ -4,44 +4,47 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../../shared/domain/decimal';
 import type { SizeBasis } from '../../../shared/domain/entities/measurement';
-import { useDependencies } from '../../../shared/infrastructure/dependencies';
-import { Button, Columns, FormDecimalField, FormStepperField, Text } from '../../../shared/ui';
-import { calculateSize } from '../domain/calculateQuantity';
 import {
   DIMENSION_LABELS,
   getCountLabel,
   getSizeWording,
 } from '../../../shared/domain/measurement/labels';
-import { COUNT_LIMITS } from '../domain/measurementForm';
 import {
   listRequiredInputs,
   type Count,
   type Dimension,
 } from '../../../shared/domain/measurement/requiredInputs';
+import { useDependencies } from '../../../shared/infrastructure/dependencies';
+import { Button, Columns, FormDecimalField, FormStepperField, Text } from '../../../shared/ui';
+import { calculateSize } from '../domain/calculateQuantity';
+import { COUNT_LIMITS } from '../domain/measurementForm';
 import type { MeasurementControl, MeasurementForm } from '../hooks/useMeasurementForm';
 
 interface DimensionFieldProps {
   control: MeasurementControl;
   dimension: Dimension;
-  hasInches: boolean;
 }
 
-function DimensionField({ control, dimension, hasInches }: DimensionFieldProps): ReactElement {
+function FeetField({ control, dimension }: DimensionFieldProps): ReactElement {
   const label = DIMENSION_LABELS[dimension];
   return (
-    <View className="gap-1.5">
-      <FormDecimalField control={control} name={`feet.${dimension}`} label={label} suffix="ft" />
-      {hasInches && (
-        <FormDecimalField
-          control={control}
-          name={`inches.${dimension}`}
-          label={`${label}, inches`}
-          isLabelHidden
-          placeholder="0"
-          suffix="in"
-        />
-      )}
-    </View>
+    <FormDecimalField control={control} name={`feet.${dimension}`} label={label} suffix="ft" />
+  );
+}
+
+// One row per dimension, so that an error under either field moves no field beside it.
+function FeetAndInchesRow({ control, dimension }: DimensionFieldProps): ReactElement {
+  return (
+    <Columns minColumnWidth={130}>
+      <FeetField control={control} dimension={dimension} />
+      <FormDecimalField
+        control={control}
+        name={`inches.${dimension}`}
+        label={`${DIMENSION_LABELS[dimension]}, inches`}
+        placeholder="0"
+        suffix="in"
+      />
+    </Columns>
   );
 }
 
@@ -68,14 +71,8 @@ export function MeasurementFields({
   );
 
   function renderDimension(dimension: Dimension): ReactElement {
-    return (
-      <DimensionField
-        key={dimension}
-        control={control}
-        dimension={dimension}
-        hasInches={hasInches}
-      />
-    );
+    const DimensionField = hasInches ? FeetAndInchesRow : FeetField;
+    return <DimensionField key={dimension} control={control} dimension={dimension} />;
   }
 
   function renderCount(count: Count): ReactElement {
@@ -104,13 +101,15 @@ export function MeasurementFields({
     );
   }
 
+  const dimensionFields = dimensions
+    .filter(dimension => dimension !== 'gableRiseFeet')
+    .map(renderDimension);
+  const gableFields = [renderCount('gableCount'), renderDimension('gableRiseFeet')];
+
   return (
     <>
-      {dimensions.length > 0 && (
-        <Columns minColumnWidth={80}>
-          {dimensions.filter(dimension => dimension !== 'gableRiseFeet').map(renderDimension)}
-        </Columns>
-      )}
+      {dimensions.length > 0 &&
+        (hasInches ? dimensionFields : <Columns minColumnWidth={80}>{dimensionFields}</Columns>)}
       {dimensions.length > 0 && !(hasInches && hasSizes) && (
         <View className="-mx-3 -my-2.5 flex-row flex-wrap justify-between">
           {!hasInches && (
@@ -143,12 +142,8 @@ export function MeasurementFields({
       {counts.length > 0 && (
         <Columns>{counts.filter(count => count !== 'gableCount').map(renderCount)}</Columns>
       )}
-      {counts.includes('gableCount') && (
-        <Columns>
-          {renderCount('gableCount')}
-          {renderDimension('gableRiseFeet')}
-        </Columns>
-      )}
+      {counts.includes('gableCount') &&
+        (hasInches ? gableFields : <Columns>{gableFields}</Columns>)}
     </>
   );
 }

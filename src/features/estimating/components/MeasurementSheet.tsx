@@ -30,6 +30,8 @@ interface MeasurementSheetProps extends MeasurementDraftProps {
   onSubmit: (input: MeasurementInput) => void;
   onSkip?: (surfaces: Surface[]) => void;
   onClose: () => void;
+  /** Whether `children` hold typed text, so that closing asks first. */
+  hasUnsavedChanges?: boolean;
   /** Shown above the fields. */
   children?: ReactNode;
 }
@@ -42,6 +44,7 @@ export function MeasurementSheet({
   onSkip,
   draftFields,
   onFieldsChange,
+  hasUnsavedChanges = false,
   children,
   ...sheetProps
 }: MeasurementSheetProps): ReactElement {
@@ -59,7 +62,7 @@ export function MeasurementSheet({
     <Sheet
       {...sheetProps}
       icon={Ruler}
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={isDirty || hasUnsavedChanges}
       footer={
         <>
           {preview?.problem ? <Notice tone="error" message={preview.problem} /> : null}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { dequal } from 'dequal';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import type { LineItem } from '../../../shared/domain/entities/lineItem';
 import type { MeasurementInput, Surface } from '../../../shared/domain/entities/measurement';
@@ -51,8 +51,15 @@ export function useMeasurementForm(
   });
   const fields = useWatch({ control: form.control });
   const isDirty = !dequal(fields, sectionFields);
-  const { data: input } = schema.safeParse(fields);
+  const { data: input, error } = schema.safeParse(fields);
   const surfaces = useWatch({ control: form.control, name: 'surfaces' });
+
+  // The form validates only the changed field, but one field can make another required or optional.
+  const invalidPaths = error?.issues.map(issue => issue.path.join('.')).join(' ');
+  const { trigger } = form;
+  useEffect(() => {
+    trigger();
+  }, [trigger, invalidPaths]);
 
   if (!input) {
     return { form, work, surfaces, isDirty, preview: null };

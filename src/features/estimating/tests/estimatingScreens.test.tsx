@@ -69,3 +69,46 @@ test('the shopping list is shared as text', async () => {
     ]),
   );
 });
+
+test('adding a gable marks its empty rise', async () => {
+  await renderEditor(buildQuote());
+  await pressLabel('Add from preset');
+  await pressText('Exterior house');
+  await typeInto('Gables', '0');
+  await typeInto('Gable rise', '');
+
+  await typeInto('Gables', '1');
+
+  expect(await screen.findByText('Enter more than 0.')).toBeOnTheScreen();
+});
+
+test('a typed wall area clears the message of an empty height', async () => {
+  await openRoomSheet();
+  await typeInto('Height', '');
+  await screen.findByText('Enter more than 0.');
+
+  await pressLabel('Type the area');
+  await typeInto('Wall area', '400');
+
+  await waitFor(() => expect(screen.queryByText('Enter more than 0.')).toBeNull());
+});
+
+test('closing the sheet with a typed section name asks first', async () => {
+  await openRoomSheet();
+  await pressText('Name');
+  await typeInto('Section name', 'Sun room');
+
+  await pressLabel('Close');
+
+  expect(await screen.findByLabelText('Keep editing')).toBeOnTheScreen();
+});
+
+test('inches are added to the typed feet', async () => {
+  await openRoomSheet();
+  await typeInto('Length', '20');
+
+  await pressLabel('Add inches');
+  await typeInto('Length, inches', '6');
+
+  expect(await screen.findByText('470')).toBeOnTheScreen();
+});
