@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { AdjustmentType } from '../../../../shared/domain/entities/document';
@@ -21,12 +21,19 @@ interface AdjustmentFieldProps {
 }
 
 /** A number that is an amount or a percentage. */
-export function AdjustmentField(props: AdjustmentFieldProps): ReactElement {
+export const AdjustmentField = memo(function AdjustmentFieldView(
+  props: AdjustmentFieldProps,
+): ReactElement {
   const { form, name, label, currency, hint, contentError } = props;
   const { control } = form;
   const { locale } = useDependencies();
   const { field, fieldState } = useController({ control, name });
-  const { field: typeField } = useController({ control, name: TYPE_FIELD_NAMES[name] });
+  // The type sets the limits of the number.
+  const { field: typeField } = useController({
+    control,
+    name: TYPE_FIELD_NAMES[name],
+    rules: { deps: name },
+  });
   const currencySymbol = getCurrencySymbol(currency, locale);
 
   function changeText(text: string): void {
@@ -64,4 +71,4 @@ export function AdjustmentField(props: AdjustmentFieldProps): ReactElement {
       }
     />
   );
-}
+});

@@ -1,30 +1,29 @@
 import type { ReactElement } from 'react';
-import type { Rates } from '../../../../shared/domain/entities/rates';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { CustomerPickerSheet } from '../../../customers';
 import { MeasureAgainSheet } from '../../../estimating';
 import { AddFromPresetSheet, SaveAsPresetSheet } from '../../../presets';
 import { ClausePickerSheet } from '../../../terms';
 import { parseNumberFields } from '../../domain/editor/editorValues';
-import type { EditorState } from '../../hooks/editor/useEditorState';
+import type { EditorSheet, EditorState } from '../../hooks/editor/useEditorState';
 import { useSheetActions } from '../../hooks/editor/useSheetActions';
+import type { EditorSession } from '../../infrastructure/loadEditorSession';
 import { LineItemSheet } from './LineItemSheet';
 import { RenameSectionSheet } from './RenameSectionSheet';
 import { TermSheet } from './TermSheet';
 
 interface EditorSheetsProps {
-  documentId: string;
+  session: EditorSession;
   state: EditorState;
-  rates: Rates;
+  sheet: EditorSheet | null;
 }
 
-/** Renders the sheet that `state.sheet` names. */
-export function EditorSheets({ documentId, state, rates }: EditorSheetsProps): ReactElement | null {
-  const { sheet, setSheet, values } = state;
+export function EditorSheets({ session, state, sheet }: EditorSheetsProps): ReactElement | null {
+  const { setSheet, values } = state;
   const { lists } = values;
   const { currency } = values.fields;
   const { locale } = useDependencies();
-  const actions = useSheetActions(state, documentId);
+  const actions = useSheetActions(state, session.documentId);
   const closeSheet = (): void => setSheet(null);
 
   switch (sheet?.type) {
@@ -36,7 +35,7 @@ export function EditorSheets({ documentId, state, rates }: EditorSheetsProps): R
           draft={sheet}
           lists={lists}
           currency={currency}
-          rates={rates}
+          rates={session.rates}
           onChange={fields => setSheet(current => current && { ...sheet, fields })}
           onSave={fields => actions.submitLine(sheet.lineId, fields)}
           onDelete={() => actions.deleteLine(sheet.lineId)}
@@ -100,15 +99,14 @@ export function EditorSheets({ documentId, state, rates }: EditorSheetsProps): R
           onClose={closeSheet}
         />
       );
-    case 'renameSection': {
-      const { section, lineItems } = sheet.group;
+    case 'renameSection':
       return (
         <RenameSectionSheet
-          name={section.name}
-          onRename={name => actions.replaceSection({ section: { ...section, name }, lineItems })}
+          draft={sheet}
+          onChange={fields => setSheet(current => current && { ...sheet, fields })}
+          onSave={({ name }) => actions.submitSectionName(sheet.sectionId, name)}
           onClose={closeSheet}
         />
       );
-    }
   }
 }

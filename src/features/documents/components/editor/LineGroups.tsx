@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
 import type { Section } from '../../../../shared/domain/entities/document';
 import type { LineItem } from '../../../../shared/domain/entities/lineItem';
 import { groupLinesBySection, type LineGroup } from '../../../../shared/domain/lineItems';
@@ -7,7 +7,7 @@ import { formatMoney } from '../../../../shared/domain/money';
 import { calculateLineSum } from '../../../../shared/domain/totals';
 import { useDependencies } from '../../../../shared/infrastructure/dependencies';
 import { ListGroup, ReorderableList, Text, type ScrollRef } from '../../../../shared/ui';
-import { MOUNT_BATCH_SIZE } from '../../hooks/editor/useMountLimit';
+import { MOUNT_BATCH_SIZE, useMountLimit } from '../../hooks/editor/useMountLimit';
 import { LineRow } from './LineRow';
 import { SectionHeader } from './SectionHeader';
 
@@ -74,14 +74,21 @@ const MemoizedLineGroupCard = memo(LineGroupCard, dequal);
 interface LineGroupsProps extends SharedProps {
   sections: Section[];
   lineItems: LineItem[];
-  /** The result of `useMountLimit`. */
-  mountLimit: number;
+  /** Called when the last line has mounted, and from then on whenever this function changes. */
+  onLinesMounted: () => void;
 }
 
 export const LineGroups = memo(function LineGroupsView(props: LineGroupsProps): ReactNode {
-  const { sections, lineItems, mountLimit, ...sharedProps } = props;
-  let nextStartIndex = 0;
+  const { sections, lineItems, onLinesMounted, ...sharedProps } = props;
+  const mountLimit = useMountLimit(lineItems.length);
 
+  useEffect(() => {
+    if (mountLimit === Infinity) {
+      onLinesMounted();
+    }
+  }, [mountLimit, onLinesMounted]);
+
+  let nextStartIndex = 0;
   return groupLinesBySection({ sections, lineItems }).map(group => {
     const startIndex = nextStartIndex;
     nextStartIndex += group.lineItems.length;

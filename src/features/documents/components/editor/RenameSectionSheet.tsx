@@ -1,26 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { Button, FormTextField, Sheet } from '../../../../shared/ui';
-import { sectionNameSchema } from '../../domain/editor/sectionEdits';
+import { validSectionSchema, type SectionFields } from '../../domain/editor/sectionEdits';
+import { isDraftDirty, type SectionDraft } from '../../domain/editor/unsavedEdit';
+import { useDraftForm } from '../../hooks/editor/useDraftForm';
 
 interface RenameSectionSheetProps {
-  name: string;
-  onRename: (name: string) => void;
+  draft: SectionDraft;
+  onChange: (fields: SectionFields) => void;
+  onSave: (fields: SectionFields) => void;
   onClose: () => void;
 }
 
 export function RenameSectionSheet(props: RenameSectionSheetProps): ReactElement {
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { name: props.name },
-    resolver: zodResolver(sectionNameSchema),
-  });
-  const submitName = handleSubmit(({ name }) => props.onRename(name));
+  const { draft, onChange, onSave, onClose } = props;
+  const { control, handleSubmit } = useDraftForm(validSectionSchema, draft.fields, onChange);
+  const submitName = handleSubmit(onSave);
   return (
     <Sheet
       title="Rename section"
-      hasUnsavedChanges={formState.isDirty}
-      onClose={props.onClose}
+      hasUnsavedChanges={isDraftDirty(draft)}
+      onClose={onClose}
       footer={<Button label="Save name" onPress={submitName} />}
     >
       <FormTextField

@@ -10,7 +10,11 @@ export interface SectionGroup {
   lineItems: LineItem[];
 }
 
-export const sectionNameSchema = z.object({ name: textField.min(1, 'Enter a name.') });
+export const sectionFieldsSchema = z.object({ name: z.string() });
+
+export type SectionFields = z.infer<typeof sectionFieldsSchema>;
+
+export const validSectionSchema = z.object({ name: textField.min(1, 'Enter a name.') });
 
 export function getSectionGroup(lists: EditorLists, section: Section): SectionGroup {
   return { section, lineItems: lists.lineItems.filter(line => line.sectionId === section.id) };
@@ -18,6 +22,15 @@ export function getSectionGroup(lists: EditorLists, section: Section): SectionGr
 
 export function findSectionIndex(lists: EditorLists, sectionId: string): number {
   return lists.sections.findIndex(section => section.id === sectionId);
+}
+
+export function renameSection(lists: EditorLists, sectionId: string, name: string): EditorLists {
+  return {
+    ...lists,
+    sections: lists.sections.map(section =>
+      section.id === sectionId ? { ...section, name } : section,
+    ),
+  };
 }
 
 /** Removes the section with its lines. */

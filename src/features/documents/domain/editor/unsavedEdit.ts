@@ -10,6 +10,7 @@ import {
 import { copyContent } from '../createDocument';
 import { editorValuesSchema, parseEditorValues } from './editorValues';
 import { lineFieldsSchema } from './lineFields';
+import { sectionFieldsSchema } from './sectionEdits';
 import { termFieldsSchema } from './termsEdits';
 
 const lineDraftSchema = z.object({
@@ -26,9 +27,17 @@ const termDraftSchema = z.object({
   fields: termFieldsSchema,
 });
 
+const sectionDraftSchema = z.object({
+  type: z.literal('renameSection'),
+  sectionId: z.string(),
+  initialFields: sectionFieldsSchema,
+  fields: sectionFieldsSchema,
+});
+
 const sheetDraftSchema = z.discriminatedUnion('type', [
   lineDraftSchema,
   termDraftSchema,
+  sectionDraftSchema,
   presetDraftSchema.extend({ type: z.literal('addFromPreset') }),
   z.object({
     type: z.literal('measureSection'),
@@ -58,6 +67,7 @@ export const unsavedEditSchema = z.object({
 
 export type LineDraft = z.infer<typeof lineDraftSchema>;
 export type TermDraft = z.infer<typeof termDraftSchema>;
+export type SectionDraft = z.infer<typeof sectionDraftSchema>;
 export type SheetDraft = z.infer<typeof sheetDraftSchema>;
 export type UnsavedEdit = z.infer<typeof unsavedEditSchema>;
 
@@ -65,6 +75,7 @@ export function isDraftDirty(draft: SheetDraft): boolean {
   switch (draft.type) {
     case 'line':
     case 'term':
+    case 'renameSection':
       return !dequal(draft.fields, draft.initialFields);
     case 'addFromPreset':
       return draft.presetId !== undefined;

@@ -38,13 +38,15 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
   const isSavingRef = useRef(false);
   const missingContent = findMissingContent({ ...values.fields, ...values.lists });
 
+  function hasFieldError(name: ErrorFieldName): boolean {
+    return name !== 'lineItems' && form.getFieldState(name).invalid;
+  }
+
   /** Returns whether there is an error, and scrolls to the first. */
   function revealFirstError(isCompleteRequired: boolean): boolean {
     setIsMissingContentShown(isCompleteRequired);
     const errors = { ...(isCompleteRequired && missingContent), ...contentErrors };
-    const name = ERROR_FIELD_NAMES.find(
-      field => errors[field] || (field !== 'lineItems' && form.getFieldState(field).invalid),
-    );
+    const name = ERROR_FIELD_NAMES.find(field => errors[field] || hasFieldError(field));
     if (name) {
       focusError(name);
     }
@@ -81,8 +83,11 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
   }
 
   async function validateAndSave(mustBeComplete: boolean): Promise<boolean> {
-    await form.trigger();
     const content = parseEditorValues(values, dependencies.locale);
+    // `trigger` renders every field, so it runs only when it has a message to show or to clear.
+    if (!content || ERROR_FIELD_NAMES.some(hasFieldError)) {
+      await form.trigger();
+    }
     if (revealFirstError(mustBeComplete) || !content || !(await confirmReplacement())) {
       return false;
     }
@@ -101,9 +106,10 @@ export function useEditorSave(options: EditorSaveOptions): EditorSave {
       shouldRevertToDraft: statusChoice === 'revert',
       expectedUpdatedAt: savedItem?.updatedAt,
     });
-    const { updatedAt } = await dependencies.store.getRecord('documents', session.documentId);
-    state.setBaseline({ values, updatedAt });
-    await state.clearAutosave();
+    const item = (await dependencies.store.getDocumentIndex()).findItem(session.documentId);
+    state.setBaseline({ values, updatedAt: item?.updatedAt ?? null });
+    // Not awaited: the document is stored, and `clearAutosave` never rejects.
+    state.clearAutosave();
     return true;
   }
 

@@ -37,6 +37,8 @@ export function useIsCustomerOutdated(documentId: string, customerId: string | n
       const customer = await store.findRecord('customers', document?.customerId ?? '');
       return document && isSnapshotOutdated(document, customer) ? document.customerId : null;
     },
+    // The usual result, which then causes no second render.
+    placeholderData: null,
   });
   return customerId !== null && customerId === outdatedCustomerId;
 }

@@ -10,23 +10,18 @@ import {
   type EditorValues,
   type ParsedFields,
 } from '../../domain/editor/editorValues';
-import type { SectionGroup } from '../../domain/editor/sectionEdits';
 import { isDraftDirty, type SheetDraft } from '../../domain/editor/unsavedEdit';
 import type { EditorSession } from '../../infrastructure/loadEditorSession';
 import { useAutosave } from './useAutosave';
 
 export type EditorForm = UseFormReturn<EditorFields, unknown, ParsedFields>;
 
-export type EditorSheet =
-  | SheetDraft
-  | { type: 'saveAsPreset' | 'clausePicker' }
-  | { type: 'renameSection'; group: SectionGroup };
+export type EditorSheet = SheetDraft | { type: 'saveAsPreset' | 'clausePicker' };
 
 export interface EditorState {
   form: EditorForm;
   values: EditorValues;
   setLists: Dispatch<SetStateAction<EditorLists>>;
-  sheet: EditorSheet | null;
   setSheet: Dispatch<SetStateAction<EditorSheet | null>>;
   isDirty: boolean;
   hasAutosaveFailed: boolean;
@@ -43,15 +38,20 @@ function findDirtyDraft(sheet: EditorSheet | null): SheetDraft | null {
   switch (sheet.type) {
     case 'saveAsPreset':
     case 'clausePicker':
-    case 'renameSection':
       return null;
     default:
       return isDraftDirty(sheet) ? sheet : null;
   }
 }
 
-/** The lists stay outside the form, which deep-copies its values and would render every line. */
-export function useEditorState(session: EditorSession): EditorState {
+/**
+ * `state` keeps its identity while only `sheet` changes. The lists stay outside the form, which
+ * deep-copies its values and would render every line.
+ */
+export function useEditorState(session: EditorSession): {
+  state: EditorState;
+  sheet: EditorSheet | null;
+} {
   const { documentId, kind, recoveredEdit } = session;
   const { locale } = useDependencies();
   const initialValues = recoveredEdit?.values ?? session.baseline;
@@ -74,12 +74,13 @@ export function useEditorState(session: EditorSession): EditorState {
     [initialValues, watchedFields, lists],
   );
 
-  // These three fields set the limits of others. The first run reports recovered invalid text.
+  // Recovered text may be invalid.
   const { trigger } = form;
-  const { currency, discountType, depositType } = values.fields;
   useEffect(() => {
-    trigger();
-  }, [trigger, currency, discountType, depositType]);
+    if (recoveredEdit) {
+      trigger();
+    }
+  }, [trigger, recoveredEdit]);
 
   const isDirty = useMemo(() => !dequal(values, baseline.values), [values, baseline]);
   const sheetDraft = findDirtyDraft(sheet);
@@ -87,18 +88,21 @@ export function useEditorState(session: EditorSession): EditorState {
     () => (isDirty || sheetDraft ? { documentId, kind, baseUpdatedAt, values, sheetDraft } : null),
     [documentId, kind, baseUpdatedAt, values, isDirty, sheetDraft],
   );
-  const { hasFailed, clearAutosave } = useAutosave(documentId, unsavedEdit);
+  const { hasFailed: hasAutosaveFailed, clearAutosave } = useAutosave(documentId, unsavedEdit);
 
-  return {
-    form,
-    values,
-    setLists,
-    sheet,
-    setSheet,
-    isDirty,
-    hasAutosaveFailed: hasFailed,
-    baseUpdatedAt,
-    setBaseline,
-    clearAutosave,
-  };
+  const state = useMemo(
+    () => ({
+      form,
+      values,
+      setLists,
+      setSheet,
+      isDirty,
+      hasAutosaveFailed,
+      baseUpdatedAt,
+      setBaseline,
+      clearAutosave,
+    }),
+    [form, values, isDirty, hasAutosaveFailed, baseUpdatedAt, clearAutosave],
+  );
+  return { state, sheet };
 }

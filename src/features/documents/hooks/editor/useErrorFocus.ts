@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { FieldHandle } from '../../../../shared/ui/forms/Field';
 import type { EditorForm } from './useEditorState';
 
@@ -22,24 +22,23 @@ export type ErrorFieldName = (typeof ERROR_FIELD_NAMES)[number];
 interface ErrorFocus {
   /** Goes on the view that shows the `lineItems` error, which is not a field of the form. */
   linesErrorRef: RefObject<FieldHandle | null>;
+  /** Requests the focus. `focusRequestedField` applies it. */
   focusError: (name: ErrorFieldName) => void;
+  /** Changes with each request. Call it after the last line mounts, as each line moves the field. */
+  focusRequestedField: () => void;
 }
 
-/** Focus waits for `areLinesMounted`, because lines that mount later would move the field. */
-export function useErrorFocus({ setFocus }: EditorForm, areLinesMounted: boolean): ErrorFocus {
+export function useErrorFocus({ setFocus }: EditorForm): ErrorFocus {
   const linesErrorRef = useRef<FieldHandle>(null);
   const [request, setRequest] = useState<{ name: ErrorFieldName } | null>(null);
 
-  useEffect(() => {
-    if (!request || !areLinesMounted) {
-      return;
-    }
-    if (request.name === 'lineItems') {
+  const focusRequestedField = useCallback(() => {
+    if (request?.name === 'lineItems') {
       linesErrorRef.current?.focus();
-    } else {
+    } else if (request) {
       setFocus(request.name);
     }
-  }, [request, areLinesMounted, setFocus]);
+  }, [request, setFocus]);
 
-  return { linesErrorRef, focusError: name => setRequest({ name }) };
+  return { linesErrorRef, focusError: name => setRequest({ name }), focusRequestedField };
 }

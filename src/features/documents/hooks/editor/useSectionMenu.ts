@@ -40,6 +40,11 @@ export function useSectionMenu(
         setLists(lists => putSection(lists, group, targetIndex));
       }
 
+      function openRenameSheet(): void {
+        const fields = { name: section.name };
+        setSheet({ type: 'renameSection', sectionId: section.id, initialFields: fields, fields });
+      }
+
       function addCopy(): void {
         const name = createUniqueName(
           section.name,
@@ -64,11 +69,7 @@ export function useSectionMenu(
           onPress: () => setSheet({ type: 'measureSection', group }),
         },
         { label: 'Add a line', icon: Plus, onPress: () => addLine(section.id) },
-        {
-          label: 'Rename',
-          icon: Pencil,
-          onPress: () => setSheet({ type: 'renameSection', group }),
-        },
+        { label: 'Rename', icon: Pencil, onPress: openRenameSheet },
         { label: 'Duplicate', icon: Copy, onPress: addCopy },
         index > 0 && { label: 'Move up', icon: ArrowUp, onPress: () => moveSection(index - 1) },
         index < sections.length - 1 && {

@@ -11,7 +11,12 @@ import { resolveServiceAddress } from '../../domain/editor/dependentFields';
 import type { EditorLists } from '../../domain/editor/editorValues';
 import { removeLine, restoreLine, saveLine } from '../../domain/editor/lineEdits';
 import type { ParsedLineFields } from '../../domain/editor/lineFields';
-import { findSectionIndex, putSection, type SectionGroup } from '../../domain/editor/sectionEdits';
+import {
+  findSectionIndex,
+  putSection,
+  renameSection,
+  type SectionGroup,
+} from '../../domain/editor/sectionEdits';
 import {
   addTerms,
   applyClauseSelection,
@@ -31,6 +36,7 @@ interface SheetActions {
   deleteLine: (lineId: string) => void;
   addPreset: (added: SectionGroup & { terms: TermsSnapshot[] }) => void;
   replaceSection: (group: SectionGroup) => void;
+  submitSectionName: (sectionId: string, name: string) => void;
   selectClauses: (clauses: TermsClause[]) => void;
   submitTerm: (index: number, fields: TermFields) => void;
   removeTerm: (index: number) => void;
@@ -104,6 +110,9 @@ export function useSheetActions(state: EditorState, documentId: string): SheetAc
     },
     replaceSection(group) {
       applyEdit(lists => putSection(lists, group, findSectionIndex(lists, group.section.id)));
+    },
+    submitSectionName(sectionId, name) {
+      applyEdit(lists => renameSection(lists, sectionId, name));
     },
     selectClauses(clauses) {
       const terms = applyClauseSelection(values.lists.terms, clauses, library);

@@ -103,6 +103,29 @@ test('a renamed section keeps its lines', async () => {
   expect(await screen.findByLabelText('Nursery section, $550.00')).toBeOnTheScreen();
 });
 
+test('closing the rename sheet with a changed name asks first', async () => {
+  await renderEditor(TWO_ROOMS);
+  await runSectionAction('Bedroom', 'Rename');
+  await typeInto('Name', 'Nursery');
+
+  await pressLabel('Close');
+  await pressLabel('Keep editing');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Nursery');
+});
+
+// A sheet holds a copy of its section or a term's index, which an Undo would make stale.
+test('Undo is not offered while a sheet is open', async () => {
+  await renderEditor(TWO_ROOMS);
+  await pressText('Paint walls');
+  await pressLabel('Delete line');
+  await screen.findByText('Undo');
+
+  await pressLabel(/^Bedroom section/);
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('a paint can be applied to every matching line', async () => {
   await renderEditor(TWO_ROOMS);
   fireEvent.press(screen.getAllByText('Trim paint')[0]!);

@@ -101,6 +101,20 @@ test('a half-typed customer comes back in its sheet', async () => {
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Priya Ram');
 });
 
+test('a half-typed section name comes back in its sheet', async () => {
+  const sections = [{ id: 'bedroom', name: 'Bedroom', measurement: null }];
+  const app = await renderEditor(buildQuote({ sections }));
+  await pressLabel(/^Bedroom section/);
+  await pressLabel('Rename');
+  await typeInto('Name', 'Nurse');
+  await waitForStoredText(app, 'Nurse');
+
+  await app.relaunch();
+  await pressLabel('Continue editing');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Nurse');
+});
+
 describe('a quote that was accepted after its unsaved edit', () => {
   async function continueOutdatedEdit() {
     const app = await renderEditor(buildQuote());
@@ -198,6 +212,17 @@ test('Discard on leaving the editor removes the unsaved edit', async () => {
   await screen.findByLabelText('Duplicate');
 
   expect(await listStoredEdits(app)).toEqual([]);
+});
+
+test('saving removes the unsaved edit', async () => {
+  const app = await renderEditor(buildQuote());
+  await typeInto('Notes', 'Gate code');
+  await waitForStoredText(app, 'Gate code');
+  await typeInto('Notes', 'Gate code 4412');
+
+  await saveDraft();
+
+  await waitFor(async () => expect(await listStoredEdits(app)).toEqual([]));
 });
 
 test('saving a recovered edit updates its document and opens the detail screen', async () => {

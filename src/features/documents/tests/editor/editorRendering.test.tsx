@@ -9,6 +9,7 @@ import {
 } from '../../../../../test/support/screenDriver';
 import * as lineFormatting from '../../../../shared/domain/lineItems';
 import * as totals from '../../../../shared/domain/totals';
+import * as totalsBar from '../../components/editor/TotalsBar';
 
 // Lines mount in batches, and each poll of a 200-line tree delays the next batch.
 const MOUNT_WAIT_OPTIONS = { timeout: 200_000, interval: 1000 };
@@ -73,4 +74,17 @@ test('editing one line renders only that line', async () => {
   await waitForTotal('$220.00');
 
   expect(lineRenderSpy.mock.calls.map(([line]) => line.description)).toEqual(['Task 7']);
+});
+
+test('typing in the line sheet does not render the screen under it', async () => {
+  const totalsBarSpy = jest.spyOn(totalsBar, 'TotalsBar');
+  await renderEditor(buildQuote());
+  await pressText('Paint walls');
+  await screen.findByLabelText('Quantity');
+  totalsBarSpy.mockClear();
+
+  await typeInto('Quantity', '3');
+  await screen.findByLabelText('Save line · $150.00');
+
+  expect(totalsBarSpy).toHaveBeenCalledTimes(0);
 });

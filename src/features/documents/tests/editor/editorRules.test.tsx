@@ -122,3 +122,13 @@ test('switching a discount to an amount removes its percent sign', async () => {
   await waitForTotal('$490.00');
   expect(screen.getByLabelText('Discount')).toHaveDisplayValue('10');
 });
+
+test('switching to a currency without a minor unit marks a fractional discount', async () => {
+  await renderEditor(buildQuote({ discount: 10.5 }));
+
+  await pressLabel('Currency');
+  await typeInto('Search', 'JPY');
+  await pressText(/^JPY/);
+
+  expect(await screen.findByText('Enter a whole number.')).toBeOnTheScreen();
+});
