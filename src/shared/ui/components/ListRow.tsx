@@ -7,10 +7,18 @@ import type { Tone } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** In characters. */
+const MAX_SHORT_VALUE_LENGTH = 9;
+const TRAILING_WIDTH = 48;
+
 /** In points at the default text size. In a narrower window the value moves under the title. */
-function getMinInlineWidth(value = ''): number {
-  const isLongValue = value.length > 9;
-  return isLongValue ? 350 : 280;
+function getMinInlineWidth({
+  value,
+  leading,
+  trailing,
+}: Pick<ListRowProps, 'value' | 'leading' | 'trailing'>): number {
+  const minWidth = value && value.length > MAX_SHORT_VALUE_LENGTH ? 350 : 280;
+  return value && leading && trailing ? minWidth + TRAILING_WIDTH : minWidth;
 }
 
 interface ListRowProps {
@@ -55,7 +63,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { handlePress } = usePendingPress(onPress);
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < getMinInlineWidth(value);
+  const isStacked = width / fontScale < getMinInlineWidth({ value, leading, trailing });
   const rowClassName = clsx(
     'min-h-[52px] flex-1 flex-row items-center gap-3 py-3 pl-4',
     !trailing && 'pr-4',
