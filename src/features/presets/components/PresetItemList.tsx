@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { getUnitPrice, type Preset, type PresetItem } from '../../../shared/domain/entities/preset';
@@ -70,6 +70,14 @@ function ItemRow({ item, preset, library, onPress }: ItemRowProps): ReactElement
   );
 }
 
+function getItemKey(item: PresetItem): string {
+  return item.id;
+}
+
+function getItemLabel(item: PresetItem): string {
+  return item.description;
+}
+
 interface PresetItemListProps {
   preset: Preset;
   library: PresetLibrary;
@@ -87,6 +95,12 @@ export function PresetItemList({
   const { field, fieldState } = useController({ control, name: 'items' });
   const [editedItem, setEditedItem] = useState<PresetItem | null>(null);
   const isNewItem = !items.some(item => item.id === editedItem?.id);
+  const renderItem = useCallback(
+    (item: PresetItem) => (
+      <ItemRow item={item} preset={preset} library={library} onPress={() => setEditedItem(item)} />
+    ),
+    [preset, library],
+  );
 
   function applyItems(nextItems: PresetItem[]): void {
     field.onChange(nextItems);
@@ -111,16 +125,9 @@ export function PresetItemList({
         <ListGroup>
           <ReorderableList
             items={items}
-            getKey={item => item.id}
-            getLabel={item => item.description}
-            renderItem={item => (
-              <ItemRow
-                item={item}
-                preset={preset}
-                library={library}
-                onPress={() => setEditedItem(item)}
-              />
-            )}
+            getKey={getItemKey}
+            getLabel={getItemLabel}
+            renderItem={renderItem}
             onReorder={field.onChange}
             scrollRef={scrollRef}
           />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Preset } from '../../../shared/domain/entities/preset';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
@@ -28,6 +28,10 @@ export function usePresetForm(preset: Preset): PresetFormState {
     control,
     name: ['category', 'items', 'clauseIds', 'defaultInput', 'workUnitLabel'],
   });
+  const draft = useMemo(
+    () => ({ ...initialPreset, category, items, clauseIds, defaultInput, workUnitLabel }),
+    [initialPreset, category, items, clauseIds, defaultInput, workUnitLabel],
+  );
   const { isDirty } = formState;
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 
@@ -40,7 +44,7 @@ export function usePresetForm(preset: Preset): PresetFormState {
 
   return {
     control,
-    draft: { ...initialPreset, category, items, clauseIds, defaultInput, workUnitLabel },
+    draft,
     setClauseIds: ids => setValue('clauseIds', ids, { shouldDirty: true }),
     setDefaultInput: input => setValue('defaultInput', input, { shouldDirty: true }),
     submit: handleSubmit(saveAndLeave),

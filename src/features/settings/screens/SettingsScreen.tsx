@@ -6,7 +6,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   IconTile,
   ListGroup,
@@ -26,7 +26,7 @@ interface SettingsRowProps {
   route: 'BusinessSetup' | 'Rates' | 'Customers' | 'Account' | 'Export' | 'RecentlyDeleted' | 'Pro';
 }
 
-function SettingsRow({ icon, route, ...text }: SettingsRowProps): ReactElement {
+function SettingsRowView({ icon, route, ...text }: SettingsRowProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -37,6 +37,9 @@ function SettingsRow({ icon, route, ...text }: SettingsRowProps): ReactElement {
     />
   );
 }
+
+// The summaries arrive from separate queries, and each changes one row.
+const SettingsRow = memo(SettingsRowView);
 
 export function SettingsScreen(): ReactElement {
   const summaries = useSettingsSummaries();
