@@ -4,7 +4,9 @@ import {
 } from '../../src/features/presets/domain/builtInPresets';
 import { copyPreset } from '../../src/features/presets/domain/createPreset';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
+import { pressButton } from '../e2e/support/pressButton';
 import { test } from './support/fixtures';
+import { pauseStorageReads } from './support/pauseStorageReads';
 
 const LONG_NAME = 'Rental turnover with smoke damage and two coats of oil primer';
 
@@ -42,4 +44,40 @@ test('no presets, and a new one', async ({ page, openApp, captureScreen }) => {
   await page.getByRole('radio', { name: 'Materials' }).click();
   await page.getByRole('button', { name: 'Save line' }).click();
   await captureScreen('presets-line-errors');
+});
+
+test("a preset's sheets and questions", async ({ page, openApp, captureScreen }) => {
+  await openApp({ data: 'empty' });
+  await launchWithRecords(page, {
+    presets: [{ ...getBuiltInPreset('preset-fence'), deleted: true }],
+  });
+  await page.getByRole('tab', { name: 'Presets' }).click();
+  await pressButton(page, 'Restore defaults');
+  await captureScreen('presets-restore-question');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Actions for Cabinets');
+  await pressButton(page, 'Delete');
+  await captureScreen('presets-delete-question');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Actions for Cabinets');
+  await pressButton(page, 'Duplicate');
+  await pressButton(page, /^Typical size/);
+  await captureScreen('presets-typical-size');
+});
+
+test('presets that are loading or unreadable', async ({ page, openApp, captureScreen }) => {
+  await openApp({ data: 'empty' });
+  await launchWithRecords(page, {
+    presets: [copyPreset(getBuiltInPreset('preset-deck'), 'Porch')],
+  });
+  await page.getByText('No documents yet').waitFor();
+  const failReads = await pauseStorageReads(page);
+  await page.getByRole('tab', { name: 'Presets' }).click();
+  await captureScreen('presets-loading');
+
+  await failReads();
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('presets-error');
 });

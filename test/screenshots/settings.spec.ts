@@ -1,7 +1,9 @@
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { pressButton } from '../e2e/support/pressButton';
 import { BUILT_IN_CLAUSES } from '../../src/features/terms/domain/builtInClauses';
+import { DEFAULT_RATES } from '../../src/shared/domain/entities/rates';
 import { test } from './support/fixtures';
+import { pauseStorageReads } from './support/pauseStorageReads';
 
 test('onboarding', async ({ page, openApp, captureScreen }) => {
   await openApp({ data: 'empty' });
@@ -24,7 +26,11 @@ test('settings', async ({ page, openApp, captureScreen }) => {
   await captureScreen('settings-pro');
   await pressButton(page, /Rates/);
   await captureScreen('rates');
+  await page.getByLabel('Labor', { exact: true }).fill('fifty');
+  await pressButton(page, 'Save');
+  await captureScreen('rates-invalid');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
   await pressButton(page, /Business setup/);
   await pressButton(page, 'Add logo');
   await captureScreen('business-setup');
@@ -40,6 +46,9 @@ test('terms', async ({ page, openApp, captureScreen }) => {
   await captureScreen('terms');
   await pressButton(page, 'Existing surfaces');
   await captureScreen('clause-editor');
+  await pressButton(page, 'Delete clause');
+  await captureScreen('clause-delete-question');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await pressButton(page, 'New clause');
   await pressButton(page, 'Save clause');
@@ -49,6 +58,36 @@ test('terms', async ({ page, openApp, captureScreen }) => {
   });
   await page.getByRole('tab', { name: 'Terms' }).click();
   await captureScreen('terms-empty');
+});
+
+test('terms that are loading or unreadable', async ({ page, openApp, captureScreen }) => {
+  await openApp({ data: 'empty' });
+  await launchWithRecords(page, {
+    clauses: BUILT_IN_CLAUSES.map(clause => ({ ...clause, body: 'Edited.' })),
+  });
+  await page.getByText('No documents yet').waitFor();
+  const failReads = await pauseStorageReads(page);
+  await page.getByRole('tab', { name: 'Terms' }).click();
+  await captureScreen('terms-loading');
+
+  await failReads();
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('terms-error');
+});
+
+test('settings that are loading or unreadable', async ({ page, openApp, captureScreen }) => {
+  await openApp({ data: 'empty' });
+  await launchWithRecords(page, { rates: [{ ...DEFAULT_RATES, laborPerHour: 60 }] });
+  await page.getByText('No documents yet').waitFor();
+  const failReads = await pauseStorageReads(page);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await captureScreen('settings-loading');
+
+  await failReads();
+  await captureScreen('settings-error');
+  await pressButton(page, /Rates/);
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('rates-error');
 });
 
 test('customers', async ({ page, openApp, captureScreen }) => {

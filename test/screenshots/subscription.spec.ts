@@ -27,6 +27,13 @@ test('free plan', async ({ page, openApp, captureScreen }) => {
   await captureScreen('paywall-loading');
 });
 
+test('Pro plan', async ({ page, openApp, captureScreen }) => {
+  await openApp({ data: 'sample' });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, /Subscription/);
+  await captureScreen('subscription-pro');
+});
+
 test('paywall', async ({ page, openApp, captureScreen }) => {
   await openApp();
   await launchWithRecords(page, { documents: FIVE_QUOTES });

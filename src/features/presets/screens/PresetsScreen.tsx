@@ -81,7 +81,10 @@ export function PresetsScreen(): ReactElement {
       title="Presets"
       actions={<IconButton icon={Plus} label="New preset" onPress={() => openEditor()} />}
     >
-      <QueryView query={libraryQuery}>
+      <QueryView
+        query={libraryQuery}
+        errorMessage="Your presets couldn't be loaded. Please try again."
+      >
         {library =>
           library.presets.length === 0 ? (
             <EmptyState

@@ -33,7 +33,11 @@ export function PlanCard(): ReactElement {
         action={{ label: 'Retry', onPress: refetch }}
       />
     ) : (
-      <Card aria-busy className="h-24" />
+      <Card aria-busy className="min-h-24 justify-center">
+        <Text tone="muted" className="text-center">
+          Loading your plan…
+        </Text>
+      </Card>
     );
   }
   if (usage.isPro) {

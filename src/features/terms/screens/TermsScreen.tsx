@@ -58,7 +58,10 @@ export function TermsScreen(): ReactElement {
       title="Terms"
       actions={<IconButton icon={Plus} label="New clause" onPress={() => openEditor()} />}
     >
-      <QueryView query={clausesQuery}>
+      <QueryView
+        query={clausesQuery}
+        errorMessage="Your terms couldn't be loaded. Please try again."
+      >
         {clauses =>
           clauses.length === 0 ? (
             <EmptyState
