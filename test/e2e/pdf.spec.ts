@@ -15,6 +15,8 @@ import {
 } from './support/pdfLayout';
 import { printDocument } from './support/printDocument';
 
+const FIVE_ROOMS = ['Living room', 'Kitchen', 'Main bedroom', 'Guest bedroom', 'Hall'];
+
 function extractText(pdf: Buffer) {
   return extractPageTexts(pdf).join(' ');
 }
@@ -84,6 +86,34 @@ for (const [paperSize, expectedSize] of [
     });
   });
 }
+
+test('each page names the document', async ({ page }) => {
+  const pdf = await printDocument(page, buildRoomQuote(FIVE_ROOMS, { number: 'Q/27/0001' }));
+
+  expect(extractPageTexts(pdf)).toEqual([
+    expect.stringMatching(/Q\/27\/0001 · Page 1 of 2$/),
+    expect.stringMatching(/Q\/27\/0001 · Page 2 of 2$/),
+  ]);
+});
+
+test('a room is not split between pages', async ({ page }) => {
+  const pdf = await printDocument(page, buildRoomQuote(FIVE_ROOMS));
+
+  expect(extractPageTexts(pdf)[1]).toMatch(/AMOUNT Guest bedroom \$750\.00/);
+});
+
+test('a wide amount moves no column out of alignment', async ({ page }) => {
+  const lineItems = [
+    buildLineItem(),
+    buildLineItem({ id: 'line-2', quantity: 90, unitPrice: 9_999_999 }),
+  ];
+
+  const pdf = await printDocument(page, buildInvoice({ currency: 'CHF', lineItems }));
+
+  const { boxes } = (await extractPageLayouts(pdf))[0]!;
+  const [first, second] = boxes.filter(box => /^\d+ h$/.test(box.text));
+  expect(Math.abs(first!.right - second!.right)).toBeLessThan(1);
+});
 
 test('unbroken long text and the largest amounts stay within the margins', async ({ page }) => {
   const longText = 'W'.repeat(120);

@@ -41,6 +41,12 @@ describe('escaping', () => {
     expect(await renderHtml(invoice, { business: [business], customers })).not.toContain(text);
   });
 
+  test("a number cannot end the footer's CSS string", async () => {
+    expect(await renderHtml(buildQuote({ number: "Q'<" }))).toContain(
+      String.raw`content: '\51 \27 \3c '`,
+    );
+  });
+
   test('line breaks are kept', async () => {
     expect(await renderHtml(buildQuote({ notes: 'Gate code 12\nDog inside' }))).toContain(
       '<span class="text">Gate code 12\nDog inside</span>',
@@ -125,6 +131,12 @@ describe('closing', () => {
     expect(await renderPlainText(buildQuote({ terms }))).toContain(
       'Terms Scope. Walls only. Pets? Keep them out.',
     );
+  });
+
+  test('a clause title that ends in full-width punctuation gets no period', async () => {
+    const terms = [{ clauseId: null, title: '作業範囲：', body: '壁のみ。' }];
+
+    expect(await renderPlainText(buildQuote({ terms }))).toContain('作業範囲： 壁のみ。');
   });
 
   test('a quote has a signature line', async () => {

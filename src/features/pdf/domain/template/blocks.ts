@@ -12,15 +12,18 @@ export function renderParagraphs(texts: readonly string[]): Markup[] {
   return texts.map(text => html`<p>${renderText(text)}</p>`);
 }
 
-function estimateRowCount(text: string): number {
-  return text.split('\n').length + text.length / CHARACTERS_PER_ROW;
+/** Whether `texts`, each starting a row, can move to the next page without leaving a large gap. */
+export function isShortBlock(
+  texts: readonly string[],
+  charactersPerRow = CHARACTERS_PER_ROW,
+): boolean {
+  const rowCount = texts
+    .flatMap(text => text.split('\n'))
+    .reduce((sum, row) => sum + Math.max(1, Math.ceil(row.length / charactersPerRow)), 0);
+  return rowCount <= MAX_UNSPLIT_ROWS;
 }
 
-/**
- * Keeps `content` on one page, unless `text` is so long that moving it would leave a large gap.
- * The wrapper is a block because iOS honors `break-inside` on nothing else.
- */
-export function renderUnsplitBlock(text: string, content: Markup): Markup {
-  const className = estimateRowCount(text) > MAX_UNSPLIT_ROWS ? '' : 'unsplit';
-  return html`<div class="${className}">${content}</div>`;
+/** `isUnsplit` keeps `content` on one page. iOS honors `break-inside` only on a block element. */
+export function renderBlock(isUnsplit: boolean, content: Markup | readonly Markup[]): Markup {
+  return html`<div class="${isUnsplit && 'unsplit'}">${content}</div>`;
 }

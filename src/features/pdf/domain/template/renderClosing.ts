@@ -1,7 +1,10 @@
 import type { PrintedDocument } from '../printedDocument';
 import type { AmountRow } from '../printedTotals';
-import { renderText, renderUnsplitBlock } from './blocks';
+import { isShortBlock, renderBlock, renderText } from './blocks';
 import { html, type Markup } from './html';
+
+/** Clauses are in smaller type, across the whole page. */
+const CLAUSE_CHARACTERS_PER_ROW = 120;
 
 function renderAmountRow({ label, amount, emphasis }: AmountRow): Markup {
   return html`<div class="amount-row unsplit ${emphasis ?? null}">
@@ -14,7 +17,7 @@ function renderRemark(title: string, text: string): Markup | null {
     <h2>${title}</h2>
     <p>${renderText(text)}</p>
   </section>`;
-  return text === '' ? null : renderUnsplitBlock(text, remark);
+  return text === '' ? null : renderBlock(isShortBlock([text]), remark);
 }
 
 function renderPayments(paymentRows: readonly AmountRow[]): Markup {
@@ -24,8 +27,10 @@ function renderPayments(paymentRows: readonly AmountRow[]): Markup {
   </section>`;
 }
 
-/** The totals, with payments and notes beside them. */
+/** The totals, with payments and notes beside them. Long notes go below, at the page's width. */
 export function renderSettlement(printed: PrintedDocument): Markup {
+  const notes = renderRemark('Notes', printed.notes);
+  const areNotesShort = isShortBlock([printed.paymentInstructions, printed.notes]);
   const settlement = html`<div class="settlement">
     <section class="totals unsplit">${printed.totalRows.map(renderAmountRow)}</section>
     <div class="remarks">
@@ -35,14 +40,15 @@ export function renderSettlement(printed: PrintedDocument): Markup {
           ? renderRemark('Receipt', 'Paid in full. Thank you for your business.')
           : renderRemark('How to pay', printed.paymentInstructions)
       }
-      ${renderRemark('Notes', printed.notes)}
+      ${areNotesShort && notes}
     </div>
   </div>`;
-  return renderUnsplitBlock(`${printed.paymentInstructions}\n${printed.notes}`, settlement);
+  const isUnsplit = isShortBlock([printed.paymentInstructions]);
+  return html`${renderBlock(isUnsplit, settlement)}${!areNotesShort && notes}`;
 }
 
 function punctuateTitle(title: string): string {
-  return /(^|[.:!?])$/.test(title) ? title : `${title}.`;
+  return /(^|[.:!?。：！？؟।])$/.test(title) ? title : `${title}.`;
 }
 
 const SIGNATURE_LINE = html`<div class="unsplit">
@@ -52,16 +58,24 @@ const SIGNATURE_LINE = html`<div class="unsplit">
   </div>
 </div>`;
 
-/** The signature line shares a block with the last clause, so that it is not alone on a page. */
+function areClausesShort(terms: PrintedDocument['terms']): boolean {
+  const texts = terms.map(({ title, body }) => `${title} ${body}`);
+  return isShortBlock(texts, CLAUSE_CHARACTERS_PER_ROW);
+}
+
+/** Short terms stay on one page. In long ones, the signature line stays with the last clause. */
 export function renderAgreement({ terms, hasSignatureLine }: PrintedDocument): Markup {
   const signatureLine = hasSignatureLine && SIGNATURE_LINE;
-  const clauses = terms.map(({ title, body }, index) =>
-    renderUnsplitBlock(
-      body,
+  const clauses = terms.map((clause, index) =>
+    renderBlock(
+      areClausesShort([clause]),
       html`${index === 0 && html`<h2>Terms</h2>`}
-        <p class="clause"><b>${punctuateTitle(title)}</b> ${renderText(body)}</p>
+        <p class="clause"><b>${punctuateTitle(clause.title)}</b> ${renderText(clause.body)}</p>
         ${index === terms.length - 1 && signatureLine}`,
     ),
   );
-  return html`<section class="terms">${clauses.length > 0 ? clauses : signatureLine}</section>`;
+  return renderBlock(
+    areClausesShort(terms),
+    html`<section class="terms">${clauses.length > 0 ? clauses : signatureLine}</section>`,
+  );
 }

@@ -3,7 +3,7 @@ import { html } from './html';
 import { renderAgreement, renderSettlement } from './renderClosing';
 import { renderLetterhead, renderSummary } from './renderHeader';
 import { renderWorkTable } from './renderWorkTable';
-import { STYLESHEET } from './stylesheet';
+import { renderPageRule, STYLESHEET } from './stylesheet';
 
 /** Returns a page that has no script and loads no resource. */
 export function renderDocumentHtml(printed: PrintedDocument, logoDataUrl: string | null): string {
@@ -14,7 +14,7 @@ export function renderDocumentHtml(printed: PrintedDocument, logoDataUrl: string
         <meta name="format-detection" content="telephone=no, date=no, address=no, email=no" />
         <title>${printed.subject}</title>
         <style>
-          ${STYLESHEET}
+          ${[renderPageRule(printed.number), STYLESHEET]}
         </style>
       </head>
       <body>

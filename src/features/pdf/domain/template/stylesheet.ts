@@ -8,25 +8,39 @@ const ACCENT_COLOR = '#2563eb';
 const ACCENT_FILL = '#eff6ff';
 const FONT_STACK = "Inter, -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
 
-// Only iOS has `-webkit-touch-callout`. Its renderer applies the margin itself, as padding.
-export const STYLESHEET = new Markup(`
+const MAX_FOOTER_NUMBER_LENGTH = 40;
+
+/** Escapes every character, so that none can end the CSS string or the style element. */
+function escapeCssString(characters: readonly string[]): string {
+  return characters.map(character => `\\${character.codePointAt(0)?.toString(16)} `).join('');
+}
+
+/** The margin, and a footer that ties each page to `documentNumber`. */
+export function renderPageRule(documentNumber: string): Markup {
+  const footerNumber = escapeCssString([...documentNumber].slice(-MAX_FOOTER_NUMBER_LENGTH));
+  // Only iOS has `-webkit-touch-callout`. Its renderer applies the margin itself, as padding.
+  return new Markup(`
 @supports not (-webkit-touch-callout: none) {
   @page {
     margin: ${PAGE_MARGIN_POINTS}pt;
     @bottom-right {
-      content: 'Page ' counter(page) ' of ' counter(pages);
+      content: '${footerNumber}' ' · Page ' counter(page) ' of ' counter(pages);
       font: 10px ${FONT_STACK}; color: ${MUTED_COLOR};
     }
   }
+}`);
 }
+
+export const STYLESHEET = new Markup(`
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html {
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
 body {
   font: 13px/19px ${FONT_STACK}; color: ${TEXT_COLOR}; background: #fff; word-break: break-word;
-  text-rendering: geometricPrecision;
+  text-rendering: geometricPrecision; text-align: left;
 }
+p, .description, .amount-row span, .size { unicode-bidi: plaintext; }
 b { font-weight: 600; }
 h2, .column-labels {
   font-size: 10px; line-height: 14px; font-weight: 700; letter-spacing: 0.5px;
@@ -61,7 +75,7 @@ h1 { font-size: 30px; line-height: 34px; letter-spacing: -0.5px; color: ${ACCENT
 .work { width: 100%; margin-top: 20px; border-collapse: collapse; table-layout: fixed; font: inherit; }
 .row { display: table; width: 100%; border-bottom: 1px solid ${BORDER_COLOR}; }
 .description, .figure { display: table-cell; padding: 6px 12px; vertical-align: top; }
-.figure { width: 112px; padding-left: 0; text-align: right; }
+.figure { width: calc(var(--figure-width) + 16px); padding-left: 0; text-align: right; }
 .figure, .amount-row b { white-space: nowrap; font-variant-numeric: tabular-nums; }
 .column-labels { border-bottom: 2px solid ${TEXT_COLOR}; }
 .section { font-weight: 700; background: ${ACCENT_FILL}; }
