@@ -33,6 +33,13 @@ export function useDocumentNavigation({ document, item }: DocumentDetails): Docu
   const documentId = document.id;
   const noun = getDocumentTitle(document).toLowerCase();
 
+  // `replace` and `goBack` act on the top screen, which is another one if Back preceded a write's end.
+  function openDocument(id: string): void {
+    if (navigation.isFocused()) {
+      navigation.replace('DocumentDetail', { documentId: id });
+    }
+  }
+
   async function openEditor(): Promise<void> {
     if (await confirmEdit(item)) {
       navigation.navigate('DocumentEditor', { mode: 'edit', documentId });
@@ -63,7 +70,7 @@ export function useDocumentNavigation({ document, item }: DocumentDetails): Docu
   }
 
   return {
-    openDocument: id => navigation.replace('DocumentDetail', { documentId: id }),
+    openDocument,
     openPreview: async () => {
       if (await requireCompleteContent()) {
         navigation.navigate('DocumentPreview', { documentId });
@@ -74,7 +81,7 @@ export function useDocumentNavigation({ document, item }: DocumentDetails): Docu
     requireCompleteContent,
     openDuplicate,
     deleteAndLeave: async () => {
-      if (await deleteDocument(item)) {
+      if ((await deleteDocument(item)) && navigation.isFocused()) {
         navigation.goBack();
       }
     },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { DocumentDetails } from '../../../shared/domain/documentDetails';
 import { formatMoney, subtractAmount } from '../../../shared/domain/money';
 import { calculateTotals } from '../../../shared/domain/totals';
@@ -30,7 +30,11 @@ export function usePaymentActions(details: DocumentDetails): PaymentActions {
   const requestAllowance = useDocumentAllowance();
   const { openDocument } = useDocumentNavigation(details);
   const [request, setRequest] = useState<PaymentRequest | null>(null);
-  const depositDue = subtractAmount(calculateTotals(document).depositAmount, item.amountPaid);
+  const closeRequest = useCallback(() => setRequest(null), []);
+
+  function calculateDepositDue(): number {
+    return subtractAmount(calculateTotals(document).depositAmount, item.amountPaid);
+  }
 
   function createInvoice(deposit?: PaymentFields): Promise<boolean> {
     return runAction(
@@ -39,7 +43,7 @@ export function usePaymentActions(details: DocumentDetails): PaymentActions {
     );
   }
 
-  async function askIfDepositReceived(): Promise<boolean | null> {
+  async function askIfDepositReceived(depositDue: number): Promise<boolean | null> {
     if (item.amountPaid > 0 || depositDue <= 0) {
       return false;
     }
@@ -57,37 +61,45 @@ export function usePaymentActions(details: DocumentDetails): PaymentActions {
     if (!(await requestAllowance())) {
       return;
     }
-    const isDepositReceived = await askIfDepositReceived();
+    const depositDue = calculateDepositDue();
+    const isDepositReceived = await askIfDepositReceived(depositDue);
     if (isDepositReceived) {
       setRequest({
+        item,
         title: 'Deposit received',
         submitLabel: 'Save and convert',
         initialAmount: depositDue,
-        submit: createInvoice,
+        savePayment: createInvoice,
       });
     } else if (isDepositReceived === false) {
       await createInvoice();
     }
   }
 
+  function addPayment(): void {
+    const depositDue = calculateDepositDue();
+    setRequest({
+      item,
+      title: item.type === 'quote' ? 'Add deposit' : 'Add payment',
+      submitLabel: 'Save payment',
+      initialAmount: depositDue > 0 ? depositDue : null,
+      savePayment: fields =>
+        runAction(() => recordPayment(dependencies, item.id, fields), 'Payment saved'),
+    });
+  }
+
   return {
     request,
-    closeRequest: () => setRequest(null),
-    addPayment: () =>
-      setRequest({
-        title: item.type === 'quote' ? 'Add deposit' : 'Add payment',
-        submitLabel: 'Save payment',
-        initialAmount: depositDue > 0 ? depositDue : null,
-        submit: fields =>
-          runAction(() => recordPayment(dependencies, item.id, fields), 'Payment saved'),
-      }),
+    closeRequest,
+    addPayment,
     markPaid: () =>
       setRequest({
+        item,
         title: 'How was it paid?',
         submitLabel: 'Paid in full',
         initialAmount: item.balanceDue,
         isAmountFixed: true,
-        submit: fields =>
+        savePayment: fields =>
           runAction(() => markPaid(dependencies, item.id, fields), 'Marked as paid'),
       }),
     startConversion,

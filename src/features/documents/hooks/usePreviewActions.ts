@@ -43,7 +43,9 @@ export function usePreviewActions(
       confirmLabel: 'Mark as sent',
       cancelLabel: 'Keep as draft',
     });
-    if (isConfirmed && (await runAction(() => markSent(dependencies, item.id), 'Marked as sent'))) {
+    const isSent =
+      isConfirmed && (await runAction(() => markSent(dependencies, item.id), 'Marked as sent'));
+    if (isSent && navigation.isFocused()) {
       navigation.goBack();
     }
   }

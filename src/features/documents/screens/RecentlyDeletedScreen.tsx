@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { formatRecentDate, toCalendarDate } from '../../../shared/domain/calendarDate';
 import type { DocumentListItem } from '../../../shared/domain/documentStatus';
 import { formatMoney } from '../../../shared/domain/money';
@@ -16,7 +17,7 @@ import {
   QueryView,
   Screen,
 } from '../../../shared/ui';
-import type { ScreenProps } from '../../../shared/ui/routes';
+import { useFocusedValue } from '../hooks/useFocusedValue';
 import { useUndeleteDocument } from '../hooks/useUndeleteDocument';
 
 function listDeletedItems(items: readonly DocumentListItem[]): DocumentListItem[] {
@@ -25,49 +26,57 @@ function listDeletedItems(items: readonly DocumentListItem[]): DocumentListItem[
     .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt));
 }
 
-export function RecentlyDeletedScreen({
-  navigation,
-}: ScreenProps<'RecentlyDeleted'>): ReactElement {
+function DeletedListContent({ items }: { items: readonly DocumentListItem[] }): ReactElement {
+  const navigation = useNavigation();
   const { locale } = useDependencies();
   const today = useToday();
-  const listQuery = useDocumentList();
-  const undelete = useUndeleteDocument();
-  const deletedItems = useMemo(() => listDeletedItems(listQuery.data ?? []), [listQuery.data]);
+  const undeleteDocument = useUndeleteDocument();
 
   return (
+    <GroupedList
+      items={listDeletedItems(items)}
+      getGroup={item => toCalendarDate(item.updatedAt)}
+      formatGroup={date => `Deleted ${formatRecentDate(date, today, locale)}`}
+      renderRow={item => (
+        <ListRow
+          title={item.customerName ?? 'No customer yet'}
+          subtitle={`${item.number} · ${formatMoney(item.total, item.currency, locale)}`}
+          onPress={() => navigation.navigate('DocumentDetail', { documentId: item.id })}
+          trailing={
+            <IconButton
+              icon={Undo}
+              label={`Bring back ${item.number}`}
+              variant="ghost"
+              tone="primary"
+              onPress={() => undeleteDocument(item)}
+            />
+          }
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={Trash}
+          title="Nothing here"
+          message="Quotes and invoices that you delete wait here, in case you need them back."
+        />
+      }
+    />
+  );
+}
+
+const DeletedList = memo(DeletedListContent);
+
+/** While another screen covers this one, a write renders only this component. */
+function FocusedDeletedList(): ReactElement {
+  const { data, error, refetch } = useDocumentList();
+  const query = { data: useFocusedValue(data), error, refetch };
+  return <QueryView query={query}>{items => <DeletedList items={items} />}</QueryView>;
+}
+
+export function RecentlyDeletedScreen(): ReactElement {
+  return (
     <Screen title="Recently deleted" body="fixed">
-      <QueryView query={listQuery}>
-        {() => (
-          <GroupedList
-            items={deletedItems}
-            getGroup={item => toCalendarDate(item.updatedAt)}
-            formatGroup={date => `Deleted ${formatRecentDate(date, today, locale)}`}
-            renderRow={item => (
-              <ListRow
-                title={item.customerName ?? 'No customer yet'}
-                subtitle={`${item.number} · ${formatMoney(item.total, item.currency, locale)}`}
-                onPress={() => navigation.navigate('DocumentDetail', { documentId: item.id })}
-                trailing={
-                  <IconButton
-                    icon={Undo}
-                    label={`Bring back ${item.number}`}
-                    variant="ghost"
-                    tone="primary"
-                    onPress={() => undelete(item)}
-                  />
-                }
-              />
-            )}
-            emptyState={
-              <EmptyState
-                icon={Trash}
-                title="Nothing here"
-                message="Quotes and invoices that you delete wait here, in case you need them back."
-              />
-            }
-          />
-        )}
-      </QueryView>
+      <FocusedDeletedList />
     </Screen>
   );
 }

@@ -1,13 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildInvoice, buildPayment, buildQuote } from '../../../../test/support/builders';
 import {
   listStoredDocuments,
+  pressButton,
   pressLabel,
   pressText,
   renderAppWithRecords,
   renderDocumentDetail,
   typeInto,
 } from '../../../../test/support/screenDriver';
+import * as timeline from '../domain/buildTimeline';
 
 const sentInvoice = buildInvoice({ status: 'sent' });
 
@@ -20,6 +22,62 @@ test('Convert records a requested deposit that was received', async () => {
 
   await screen.findByRole('heading', { name: 'Invoice INV-0001' });
   expect(screen.getByText('$300.00')).toBeOnTheScreen();
+});
+
+test('going back before Convert has finished leaves the list in place', async () => {
+  const { services } = await renderDocumentDetail(buildQuote({ status: 'accepted' }));
+  await screen.findByLabelText('Convert to invoice');
+  const resumeWrites = services.storage.writeFaults.pause();
+  await pressLabel('Convert to invoice');
+  await pressLabel('Back');
+
+  await act(async () => resumeWrites());
+
+  await screen.findByText('Invoice created');
+  expect(screen.getByRole('heading', { name: 'Documents' })).toBeOnTheScreen();
+});
+
+describe('the body of the screen', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('renders once for Mark paid, from opening the sheet to closing it', async () => {
+    await renderDocumentDetail(sentInvoice);
+    await screen.findByText('Timeline');
+    const buildTimeline = jest.spyOn(timeline, 'buildTimeline');
+
+    await pressButton('Mark paid');
+    await pressButton('Paid in full');
+
+    await screen.findByLabelText('Send receipt');
+    expect(buildTimeline).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not render for a write while the preview covers it', async () => {
+    await renderDocumentDetail(buildQuote());
+    await screen.findByText('Timeline');
+    const buildTimeline = jest.spyOn(timeline, 'buildTimeline');
+    await pressButton('Preview');
+
+    await pressButton('Save to Files');
+
+    await screen.findByText('PDF saved');
+    expect(buildTimeline).toHaveBeenCalledTimes(0);
+  });
+});
+
+test('a tax without a label is called Tax, as in the PDF', async () => {
+  await renderDocumentDetail(buildQuote({ taxLabel: '', taxRate: 8 }));
+
+  expect(await screen.findByText('Tax 8%')).toBeOnTheScreen();
+});
+
+test.each([
+  ['draft', 'This was valid until Feb 4, 2027. Edit the date before you send it.'],
+  ['sent', 'This was valid until Feb 4, 2027. It can still be accepted.'],
+] as const)('an expired %s quote says %j', async (status, expectedMessage) => {
+  await renderDocumentDetail(buildQuote({ status }));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('an overpayment gets a message and keeps the typed amount', async () => {

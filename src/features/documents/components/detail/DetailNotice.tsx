@@ -14,10 +14,12 @@ export function DetailNotice({ item }: { item: DocumentListItem }): ReactElement
     return <Notice tone="warning" message="This is in Recently deleted." />;
   }
   if (item.validUntil !== null && isExpired(item, today)) {
+    const advice =
+      item.status === 'draft' ? 'Edit the date before you send it.' : 'It can still be accepted.';
     return (
       <Notice
         tone="warning"
-        message={`This was valid until ${formatDate(item.validUntil, locale)}. It can still be accepted.`}
+        message={`This was valid until ${formatDate(item.validUntil, locale)}. ${advice}`}
       />
     );
   }

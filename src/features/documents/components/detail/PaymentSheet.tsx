@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { formatDecimalInput } from '../../../../shared/domain/decimal';
 import type { DocumentListItem } from '../../../../shared/domain/documentStatus';
@@ -25,21 +25,23 @@ const METHOD_OPTIONS = PAYMENT_METHODS.map(value => ({
 }));
 
 export interface PaymentRequest {
+  /** As it was when the sheet opened, so that the closing sheet does not show the new balance. */
+  item: DocumentListItem;
   title: string;
   submitLabel: string;
   initialAmount: number | null;
   isAmountFixed?: boolean;
   /** Resolves true when the payment was saved. */
-  submit: (fields: PaymentFields) => Promise<boolean>;
+  savePayment: (fields: PaymentFields) => Promise<boolean>;
 }
 
 interface PaymentSheetProps {
-  item: DocumentListItem;
   request: PaymentRequest;
   onClose: () => void;
 }
 
-export function PaymentSheet({ item, request, onClose }: PaymentSheetProps): ReactElement {
+function PaymentSheetContent({ request, onClose }: PaymentSheetProps): ReactElement {
+  const { item } = request;
   const { locale } = useDependencies();
   const today = useToday();
   const { control, handleSubmit, formState } = useForm({
@@ -53,8 +55,8 @@ export function PaymentSheet({ item, request, onClose }: PaymentSheetProps): Rea
     },
   });
 
-  async function submit(fields: PaymentFields): Promise<void> {
-    if (await request.submit(fields)) {
+  async function submitPayment(fields: PaymentFields): Promise<void> {
+    if (await request.savePayment(fields)) {
       onClose();
     }
   }
@@ -65,7 +67,7 @@ export function PaymentSheet({ item, request, onClose }: PaymentSheetProps): Rea
       subtitle={`${formatMoney(item.balanceDue, item.currency, locale)} left on ${item.number}`}
       hasUnsavedChanges={Boolean(formState.dirtyFields.amount || formState.dirtyFields.note)}
       onClose={onClose}
-      footer={<Button label={request.submitLabel} onPress={handleSubmit(submit)} />}
+      footer={<Button label={request.submitLabel} onPress={handleSubmit(submitPayment)} />}
     >
       <FormSegmentedControl
         control={control}
@@ -93,3 +95,5 @@ export function PaymentSheet({ item, request, onClose }: PaymentSheetProps): Rea
     </Sheet>
   );
 }
+
+export const PaymentSheet = memo(PaymentSheetContent);

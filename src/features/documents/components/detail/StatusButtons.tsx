@@ -23,12 +23,12 @@ export function StatusButtons({ details, paymentActions }: StatusButtonsProps): 
   const { item, convertedInvoice } = details;
   const { openDocument, openPreview } = useDocumentNavigation(details);
   const statusActions = useStatusActions(details);
-  const undelete = useUndeleteDocument();
+  const undeleteDocument = useUndeleteDocument();
   const hasJustChanged = useHasJustChanged(item.deleted ? 'deleted' : item.status);
 
   function listButtons(): (ButtonProps | false | null)[] {
     if (item.deleted) {
-      return [{ label: 'Bring back', onPress: () => undelete(item) }];
+      return [{ label: 'Bring back', onPress: () => undeleteDocument(item) }];
     }
     switch (item.status) {
       case 'draft':

@@ -15,9 +15,11 @@ export function UnreadableDocument({ documentId, message }: UnreadableDocumentPr
   const runAction = useAction();
 
   async function removeFromList(): Promise<void> {
-    if (
-      await runAction(() => store.deleteUnreadableDocument(documentId), 'Removed from the list')
-    ) {
+    const isRemoved = await runAction(
+      () => store.deleteUnreadableDocument(documentId),
+      'Removed from the list',
+    );
+    if (isRemoved && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -1,6 +1,7 @@
+import { dequal } from 'dequal';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatNumber } from '../../../../shared/domain/decimal';
 import type { Document } from '../../../../shared/domain/entities/document';
@@ -90,7 +91,7 @@ function GroupRows({ group, document }: { group: LineGroup; document: Document }
 function TotalRows({ document }: { document: Document }): ReactElement {
   const { locale } = useDependencies();
   const totals = calculateTotals(document);
-  const taxLabel = `${document.taxLabel} ${formatNumber(document.taxRate, locale)}%`;
+  const taxLabel = `${document.taxLabel || 'Tax'} ${formatNumber(document.taxRate, locale)}%`;
   const rows = [
     { label: 'Discount', amount: -totals.discountAmount, isShown: totals.discountAmount > 0 },
     { label: 'Subtotal', amount: totals.subtotal, isShown: totals.tax > 0 },
@@ -119,7 +120,7 @@ function TotalRows({ document }: { document: Document }): ReactElement {
   );
 }
 
-export function WorkSummary({ document }: { document: Document }): ReactElement {
+function WorkSummaryContent({ document }: { document: Document }): ReactElement {
   const groups = groupLinesBySection(document).filter(group => group.lineItems.length > 0);
   return (
     <Section title="Work">
@@ -138,3 +139,6 @@ export function WorkSummary({ document }: { document: Document }): ReactElement 
     </Section>
   );
 }
+
+/** Compared by value: every write, a payment too, reads `document` into a new object. */
+export const WorkSummary = memo(WorkSummaryContent, dequal);
