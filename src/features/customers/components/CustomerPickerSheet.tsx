@@ -27,14 +27,14 @@ function NewCustomerSheet({
   onSelect,
   onClose,
 }: CustomerPickerSheetProps & { customer: Customer }): ReactElement {
-  const { control, submit } = useCustomerForm(customer);
+  const { control, saveCustomer } = useCustomerForm(customer);
   useFormChange(control, onFieldsChange);
   return (
     <Sheet
       title="New customer"
       hasUnsavedChanges={draftFields !== undefined}
       onClose={onClose}
-      footer={<Button label="Add customer" onPress={() => submit(onSelect)} />}
+      footer={<Button label="Add customer" onPress={() => saveCustomer(onSelect)} />}
     >
       <CustomerFields control={control} />
     </Sheet>

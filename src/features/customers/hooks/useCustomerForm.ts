@@ -9,7 +9,7 @@ import { customerFormSchema, type CustomerFormValues } from '../domain/customerF
 interface CustomerForm {
   control: Control<CustomerFormValues>;
   isDirty: boolean;
-  submit: (onSaved: (customer: Customer) => void) => Promise<void>;
+  saveCustomer: (onSaved: (customer: Customer) => void) => Promise<void>;
 }
 
 export function useCustomerForm(customer: Customer): CustomerForm {
@@ -25,7 +25,7 @@ export function useCustomerForm(customer: Customer): CustomerForm {
   return {
     control,
     isDirty: formState.isDirty,
-    submit: onSaved =>
+    saveCustomer: onSaved =>
       handleSubmit(async values => {
         if (await runAction(() => store.saveChanges('customers', initialCustomer, values))) {
           onSaved({ ...customer, ...values });

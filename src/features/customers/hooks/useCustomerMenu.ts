@@ -17,7 +17,7 @@ export function useCustomerMenu(customer: Customer, hasDocuments: boolean): () =
 
   function setArchived(archived: boolean): Promise<boolean> {
     return runAction(
-      () => dependencies.store.saveRecord('customers', { ...customer, archived }),
+      () => dependencies.store.saveChanges('customers', customer, { archived }),
       archived ? 'Customer archived' : 'Customer is active again',
     );
   }
@@ -41,10 +41,10 @@ export function useCustomerMenu(customer: Customer, hasDocuments: boolean): () =
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (
+    const isDeleted =
       isConfirmed &&
-      (await runAction(() => deleteCustomer(dependencies, customer.id), 'Customer deleted'))
-    ) {
+      (await runAction(() => deleteCustomer(dependencies, customer.id), 'Customer deleted'));
+    if (isDeleted && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import type { DocumentListItem } from '../../../shared/domain/documentStatus';
 import type { Customer } from '../../../shared/domain/entities/customer';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
@@ -27,7 +27,7 @@ interface CustomerDetailProps {
   items: DocumentListItem[];
 }
 
-function CustomerDetail({ customer, items }: CustomerDetailProps): ReactElement {
+function CustomerDetailContent({ customer, items }: CustomerDetailProps): ReactElement {
   const navigation = useNavigation();
   const requestAllowance = useDocumentAllowance();
   const showActions = useCustomerMenu(customer, items.length > 0);
@@ -69,15 +69,20 @@ function CustomerDetail({ customer, items }: CustomerDetailProps): ReactElement 
   );
 }
 
+const CustomerDetail = memo(CustomerDetailContent);
+
 export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
   const { customerId } = route.params;
   const { store } = useDependencies();
+  const isFocused = useIsFocused();
   const query = useQuery({
     queryKey: queryKeys.documentView('customer', customerId),
     queryFn: async () => ({
       customer: await store.getRecord('customers', customerId),
       items: (await store.getDocumentIndex()).listCustomerItems(customerId),
     }),
+    // A write renders nothing while another screen covers this one.
+    notifyOnChangeProps: isFocused ? undefined : [],
   });
   return (
     <QueryScreen title="Customer" query={query}>

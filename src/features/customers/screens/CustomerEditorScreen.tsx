@@ -8,7 +8,7 @@ import { createCustomer } from '../domain/customerForm';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 
 function CustomerEditor({ customer, title }: { customer: Customer; title: string }): ReactElement {
-  const { control, isDirty, submit } = useCustomerForm(customer);
+  const { control, isDirty, saveCustomer } = useCustomerForm(customer);
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
   const { showToast } = useToast();
 
@@ -20,7 +20,7 @@ function CustomerEditor({ customer, title }: { customer: Customer; title: string
   return (
     <Screen
       title={title}
-      bottomBar={<Button label="Save customer" onPress={() => submit(handleSaved)} />}
+      bottomBar={<Button label="Save customer" onPress={() => saveCustomer(handleSaved)} />}
     >
       <CustomerFields control={control} />
     </Screen>

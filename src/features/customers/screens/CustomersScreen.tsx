@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Customer } from '../../../shared/domain/entities/customer';
 import {
   Button,
   Chip,
@@ -23,8 +24,17 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
   const [isArchiveShown, setIsArchiveShown] = useState(false);
   const { customersQuery, matches } = useCustomerSearch(query, isArchiveShown);
   const addCustomer = (): void => navigation.navigate('CustomerEditor', {});
+  const renderRow = useCallback(
+    (customer: Customer) => (
+      <CustomerRow
+        customer={customer}
+        onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+      />
+    ),
+    [navigation],
+  );
 
-  function renderEmptyState(): ReactElement {
+  function renderEmptyState(hasCustomers: boolean): ReactElement {
     if (query.trim() !== '') {
       return (
         <EmptyState
@@ -46,7 +56,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
     return (
       <EmptyState
         icon={Users}
-        title="No customers yet"
+        title={hasCustomers ? 'No active customers' : 'No customers yet'}
         message="Add one here, or while you write a quote."
         actions={<Button label="Add a customer" onPress={addCustomer} />}
       />
@@ -66,12 +76,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
           <GroupedList
             items={matches}
             getGroup={() => 'customers'}
-            renderRow={customer => (
-              <CustomerRow
-                customer={customer}
-                onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
-              />
-            )}
+            renderRow={renderRow}
             header={
               customers.length === 0 ? undefined : (
                 <View className="gap-3 pt-0.5">
@@ -91,7 +96,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
                 </View>
               )
             }
-            emptyState={renderEmptyState()}
+            emptyState={renderEmptyState(customers.length > 0)}
           />
         )}
       </QueryView>

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildCustomer, buildInvoice, buildPayment } from '../../../../test/support/builders';
-import { pressLabel, pressText, renderAppWithRecords } from '../../../../test/support/screenDriver';
+import {
+  pressButton,
+  pressLabel,
+  pressText,
+  renderAppWithRecords,
+} from '../../../../test/support/screenDriver';
 
 async function openCustomer() {
   await renderAppWithRecords({
@@ -15,6 +20,30 @@ test('the page shows the balance that the customer owes', async () => {
   await openCustomer();
 
   expect(await screen.findByText('$380.00 overdue')).toBeOnTheScreen();
+});
+
+describe('a payment recorded on a screen above the page', () => {
+  async function markInvoicePaid() {
+    await openCustomer();
+    await pressText('Invoice INV-0001');
+    await pressButton('Mark paid');
+    await pressButton('Paid in full');
+    await screen.findByLabelText('Send receipt');
+  }
+
+  test('does not render the covered page', async () => {
+    await markInvoicePaid();
+
+    expect(screen.queryByText('Nothing', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('shows after going back', async () => {
+    await markInvoicePaid();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Nothing')).toBeOnTheScreen();
+  });
 });
 
 test('deleting a customer with documents offers to archive them', async () => {

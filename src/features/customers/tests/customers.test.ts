@@ -42,6 +42,9 @@ test.each([
   ['', ['Émile Roy', 'zoe Hart']],
   ['emile', ['Émile Roy']],
   ['5550142', ['zoe Hart']],
+  ['(555) 0142', ['zoe Hart']],
+  ['555.0142', ['zoe Hart']],
+  ['()', []],
 ])('searching for %j finds the active customers %j', (query, expected) => {
   const entries = indexCustomers([
     buildCustomer({ name: 'zoe Hart', phone: '555-0142' }),
