@@ -1,8 +1,9 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, SectionLabel, Text } from '../../../shared/ui';
-import type { Report } from '../domain/report';
+import { formatCount } from '../../../shared/domain/text';
+import { EmptyState, Notice, SectionLabel, Text } from '../../../shared/ui';
+import { UNKNOWN_CURRENCY, type Report } from '../domain/report';
 import { TotalsCard } from './TotalsCard';
 
 export function ReportTotals({ report: { period, totals } }: { report: Report }): ReactElement {
@@ -15,11 +16,19 @@ export function ReportTotals({ report: { period, totals } }: { report: Report })
       />
     );
   }
+  const knownTotals = totals.filter(({ currency }) => currency !== UNKNOWN_CURRENCY);
+  const unknownTotals = totals.find(({ currency }) => currency === UNKNOWN_CURRENCY);
   return (
     <>
-      {totals.map(currencyTotals => (
+      {unknownTotals && (
+        <Notice
+          tone="warning"
+          message={`Not counted here: ${formatCount(unknownTotals.paymentCount, 'payment')} whose document is missing. See the payments CSV.`}
+        />
+      )}
+      {knownTotals.map(currencyTotals => (
         <View key={currencyTotals.currency}>
-          {totals.length > 1 && <SectionLabel title={currencyTotals.currency} />}
+          {knownTotals.length > 1 && <SectionLabel title={currencyTotals.currency} />}
           <TotalsCard totals={currencyTotals} />
         </View>
       ))}

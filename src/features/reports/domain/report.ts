@@ -5,7 +5,7 @@ import { compareStrings } from '../../../shared/domain/ordering';
 import { isInPeriod, type ReportPeriod } from './reportPeriod';
 
 /** ISO 4217's code for "no currency": that of a payment whose document cannot be read. */
-const UNKNOWN_CURRENCY = 'XXX';
+export const UNKNOWN_CURRENCY = 'XXX';
 
 /** Every document summary, by id and newest first, and every payment. Both include deleted ones. */
 export interface Ledger {

@@ -50,3 +50,12 @@ test('a failed share says so', async () => {
 
   expect(await screen.findByText(/The file couldn't be shared/)).toBeOnTheScreen();
 });
+
+test('a payment without a document gets a notice', async () => {
+  await renderAppWithRecords({ payments: [buildPayment({ date: '2027-03-01' })] });
+  await pressButton('Settings');
+
+  await pressButton(/Export/);
+
+  expect(await screen.findByText(/^Not counted here: 1 payment whose document/)).toBeOnTheScreen();
+});
