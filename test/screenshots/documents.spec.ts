@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
+import type { FakeStorage } from '../../dev/standIns/FakeStorage';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { pressButton } from '../e2e/support/pressButton';
+import { openDocument } from '../e2e/support/printDocument';
 import {
   buildCustomer,
   buildInvoice,
@@ -10,6 +13,24 @@ import {
 import { test } from './support/fixtures';
 
 const LONG_NAME = 'Featherstonehaugh-Cholmondeley Property Management Group LLC';
+
+/** Relaunches on a storage where reading customers, and so the document index, hangs or fails. */
+function launchWithIndexFault(page: Page, fault: 'loading' | 'error'): Promise<void> {
+  return page.evaluate(async isFailing => {
+    // Each launch creates another storage, so the fault is added to the class.
+    const prototype: FakeStorage = Object.getPrototypeOf(window.brushbook.storage);
+    const { getMany } = prototype;
+    prototype.getMany = function (keys) {
+      if (!keys.some(key => key.startsWith('customers/'))) {
+        return getMany.call(this, keys);
+      }
+      return isFailing
+        ? Promise.reject(new Error('getMany: injected failure'))
+        : new Promise(() => undefined);
+    };
+    await window.brushbook.launchApp({ now: '2027-03-10T12:00' });
+  }, fault === 'error');
+}
 
 test('document list', async ({ page, openApp, captureScreen }) => {
   await openApp({ data: 'sample', now: '2027-01-10T09:41' });
@@ -130,3 +151,68 @@ test('loading and storage failures', async ({ page, openApp, captureScreen, cons
   });
   await captureScreen('launch-failure');
 });
+
+test('detail notices and an empty draft', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await openDocument(page, buildQuote({ customerId: null, serviceAddress: '', lineItems: [] }));
+  await captureScreen('detail-empty-draft');
+  await pressButton(page, 'Mark sent');
+  await captureScreen('detail-not-ready-question');
+
+  await openDocument(page, buildQuote({ status: 'sent' }));
+  await captureScreen('detail-expired');
+
+  await openDocument(page, buildInvoice({ status: 'sent' }), {
+    payments: [buildPayment({ amount: 500 }), buildPayment({ id: 'repeated', amount: 500 })],
+  });
+  await captureScreen('detail-overpaid');
+
+  await launchWithRecords(page, {
+    customers: [buildCustomer()],
+    documents: [buildQuote({ deleted: true })],
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, /Recently deleted/);
+  await pressButton(page, /Dana Whitfield/);
+  await captureScreen('detail-deleted');
+});
+
+test('a customer without documents, and archived', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await launchWithRecords(page, { customers: [buildCustomer()] });
+  await pressButton(page, 'Customers');
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen('customers-none-archived');
+  await page.getByRole('radio', { name: 'Active' }).click();
+  await pressButton(page, /Dana Whitfield/);
+  await captureScreen('customer-no-documents');
+  await pressButton(page, 'More actions');
+  await captureScreen('customer-menu');
+  await pressButton(page, 'Archive');
+  await captureScreen('customer-archived');
+  await pressButton(page, 'Back');
+  await captureScreen('customers-none-active');
+});
+
+for (const fault of ['loading', 'error'] as const) {
+  test(`screens that read the document index: ${fault}`, async ({
+    page,
+    openApp,
+    captureScreen,
+  }) => {
+    await openApp();
+    await launchWithRecords(page, { customers: [buildCustomer()] });
+    await launchWithIndexFault(page, fault);
+    await page.getByRole('heading', { name: 'Documents' }).waitFor();
+    await captureScreen(`documents-${fault}`);
+    await pressButton(page, 'Customers');
+    await captureScreen(`customers-${fault}`);
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await pressButton(page, /Recently deleted/);
+    await captureScreen(`recently-deleted-${fault}`);
+    await pressButton(page, 'Back');
+    await pressButton(page, /Export/);
+    await captureScreen(`export-${fault}`);
+  });
+}

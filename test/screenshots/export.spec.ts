@@ -49,3 +49,13 @@ test('export: one currency, two currencies, and empty', async ({
   await page.getByRole('button', { name: 'Previous quarter' }).click();
   await captureScreen('export-empty');
 });
+
+test('export: a payment whose document is missing', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await launchWithRecords(page, {
+    documents: [buildInvoice(SENT_IN_MARCH)],
+    payments: [buildPayment({ documentId: 'missing', date: '2027-03-03' })],
+  });
+  await openExport(page);
+  await captureScreen('export-missing-document');
+});
