@@ -69,6 +69,8 @@ test('a filled quote', async ({ page, captureScreen }) => {
 
   await pressFirstButton(page, /^Bedroom section/);
   await captureScreen('editor-section-menu');
+  await pressFirstButton(page, 'Rename');
+  await captureScreen('editor-rename-section');
   await pressFirstButton(page, 'Close');
 
   await pressFirstButton(page, /^Wall paint/);
@@ -84,6 +86,27 @@ test('a filled quote', async ({ page, captureScreen }) => {
 
   await pressFirstButton(page, new RegExp(`^${BUILT_IN_CLAUSES[0]?.title}`));
   await captureScreen('editor-clause');
+});
+
+test('the editor while it loads, and after it fails', async ({ page, captureScreen }) => {
+  await launchWithRecords(page, { customers: [buildCustomer()], documents: [buildQuote()] });
+  await pressFirstButton(page, /Q-0001/);
+  await page.getByRole('button', { name: 'Duplicate' }).waitFor();
+  const resumeReads = await page.evaluateHandle(() => window.brushbook.storage.readFaults.pause());
+  await pressFirstButton(page, 'Edit');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen('editor-loading');
+
+  await resumeReads.evaluate(resume => {
+    window.brushbook.storage.readFaults.isFailing = true;
+    resume();
+  });
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('editor-error');
+
+  await page.evaluate(() => (window.brushbook.storage.readFaults.isFailing = false));
+  await pressFirstButton(page, 'Retry');
+  await expect(page.getByTestId('editor-total')).toHaveText('$500.00');
 });
 
 test('the customer picker', async ({ page, captureScreen }) => {

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import { getBuiltInPreset } from '../../src/features/presets/domain/builtInPresets';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
+import { pressButton } from '../e2e/support/pressButton';
 import { buildCustomer, buildQuote } from '../support/builders';
 import { expect, test } from './support/fixtures';
-import { pressButton } from '../e2e/support/pressButton';
 
 async function fillFields(page: Page, fields: Record<string, string>): Promise<void> {
   for (const [name, text] of Object.entries(fields)) {
@@ -47,6 +48,34 @@ test('the preset picker', async ({ page, openApp, captureScreen }) => {
   await captureScreen('estimating-full-interior');
 });
 
+test('the preset picker while it loads, and after it fails', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp({ data: 'empty' });
+  await launchWithRecords(page, {
+    presets: [{ ...getBuiltInPreset('preset-ceilings'), name: 'Ceiling' }],
+  });
+  await pressButton(page, 'New Quote');
+  await page.getByText('No lines yet').waitFor();
+  const resumeReads = await page.evaluateHandle(() => window.brushbook.storage.readFaults.pause());
+  await pressButton(page, 'Add from preset');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen('estimating-picker-loading');
+
+  await resumeReads.evaluate(resume => {
+    window.brushbook.storage.readFaults.isFailing = true;
+    resume();
+  });
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('estimating-picker-error');
+
+  await page.evaluate(() => (window.brushbook.storage.readFaults.isFailing = false));
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('button', { name: /^Interior room/ })).toBeVisible();
+});
+
 test('measuring a room', async ({ page, openApp, captureScreen }) => {
   await openApp({ data: 'sample' });
   await openNewQuote(page);
@@ -58,10 +87,10 @@ test('measuring a room', async ({ page, openApp, captureScreen }) => {
   await fillFields(page, { 'Length, inches': '6', 'Trim length': '160' });
   await captureScreen('estimating-room-inches');
 
-  await fillFields(page, { Width: '1200', Height: 'tall' });
+  await fillFields(page, { Width: '1200', 'Height, inches': 'six' });
   await captureScreen('estimating-room-errors');
 
-  await fillFields(page, { Width: '12', Height: '8' });
+  await fillFields(page, { Width: '12', 'Height, inches': '' });
   await addLines(page);
   await page.getByLabel(/Bedroom/).click();
   await pressButton(page, 'Measure again');
@@ -118,6 +147,10 @@ test('a two-story exterior', async ({ page, openApp, captureScreen, capturePdf }
   await openNewQuote(page);
   await pickPreset(page, 'Exterior house');
   await captureScreen('estimating-exterior');
+
+  await pressButton(page, 'Add inches');
+  await page.getByRole('textbox', { name: 'Gable rise, inches' }).focus();
+  await captureScreen('estimating-exterior-inches');
 
   await addLines(page);
   await sharePdf(page);
