@@ -43,6 +43,7 @@ export { SelectField } from './forms/SelectField';
 export { StepperField } from './forms/StepperField';
 export { DecimalField, TextField } from './forms/TextField';
 export { useAction } from './hooks/useAction';
+export { useFormChange } from './hooks/useFormChange';
 export { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 export { useOpenUrl } from './hooks/useOpenUrl';
 export { useNavigationTheme } from './hooks/useTheme';

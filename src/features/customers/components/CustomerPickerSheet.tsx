@@ -3,8 +3,15 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import type { Customer } from '../../../shared/domain/entities/customer';
-import { Button, EmptyState, QueryView, SearchField, Sheet, SheetList } from '../../../shared/ui';
-import { useFormChange } from '../../../shared/ui/hooks/useFormChange';
+import {
+  Button,
+  EmptyState,
+  QueryView,
+  SearchField,
+  Sheet,
+  SheetList,
+  useFormChange,
+} from '../../../shared/ui';
 import { createCustomer, type CustomerFormValues } from '../domain/customerForm';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 import { useCustomerSearch } from '../hooks/useCustomerSearch';
@@ -27,8 +34,8 @@ function NewCustomerSheet({
   onSelect,
   onClose,
 }: CustomerPickerSheetProps & { customer: Customer }): ReactElement {
-  const { control, saveCustomer } = useCustomerForm(customer);
-  useFormChange(control, onFieldsChange);
+  const { control, subscribe, saveCustomer } = useCustomerForm(customer);
+  useFormChange(subscribe, onFieldsChange);
   return (
     <Sheet
       title="New customer"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, type Control, type UseFormSubscribe } from 'react-hook-form';
 import type { Customer } from '../../../shared/domain/entities/customer';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
 import { useAction } from '../../../shared/ui';
@@ -8,6 +8,7 @@ import { customerFormSchema, type CustomerFormValues } from '../domain/customerF
 
 interface CustomerForm {
   control: Control<CustomerFormValues>;
+  subscribe: UseFormSubscribe<CustomerFormValues>;
   isDirty: boolean;
   saveCustomer: (onSaved: (customer: Customer) => void) => Promise<void>;
 }
@@ -17,13 +18,14 @@ export function useCustomerForm(customer: Customer): CustomerForm {
   const runAction = useAction();
   const [initialCustomer] = useState(customer);
   const { name, billingAddress, phone, email } = initialCustomer;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, subscribe, handleSubmit, formState } = useForm({
     resolver: zodResolver(customerFormSchema),
     defaultValues: { name, billingAddress, phone, email },
   });
 
   return {
     control,
+    subscribe,
     isDirty: formState.isDirty,
     saveCustomer: onSaved =>
       handleSubmit(async values => {

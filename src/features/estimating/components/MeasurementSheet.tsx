@@ -5,8 +5,7 @@ import type { MeasurementFormValues } from '../../../shared/domain/measurement/m
 import { formatMoney } from '../../../shared/domain/money';
 import { calculateLineSum } from '../../../shared/domain/totals';
 import { useDependencies } from '../../../shared/infrastructure/dependencies';
-import { Button, Notice, Sheet, useIsKeyboardVisible } from '../../../shared/ui';
-import { useFormChange } from '../../../shared/ui/hooks/useFormChange';
+import { Button, Notice, Sheet, useIsKeyboardVisible, useFormChange } from '../../../shared/ui';
 import type { SectionWithLines } from '../domain/measureSection';
 import { useMeasurementForm } from '../hooks/useMeasurementForm';
 import { MeasurementFields } from './MeasurementFields';
@@ -52,7 +51,7 @@ export function MeasurementSheet({
   const isKeyboardVisible = useIsKeyboardVisible();
   const measurementForm = useMeasurementForm(value, draftFields);
   const { form, surfaces, isDirty, preview } = measurementForm;
-  useFormChange(form.control, onFieldsChange);
+  useFormChange(form.subscribe, onFieldsChange);
   const lines = preview && !preview.problem ? preview.lineItems : null;
   const submitLabel = lines
     ? `${getSubmitLabel(lines.length)} · ${formatMoney(calculateLineSum(lines, currency), currency, locale)}`

@@ -1,18 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useWatch, type Control, type FieldValues } from 'react-hook-form';
+import { useEffect, useEffectEvent } from 'react';
+import type { FieldValues, UseFormSubscribe } from 'react-hook-form';
 
-/** Reports a form's values, valid or not, after each change. Every field needs a default value. */
-export function useFormChange<Values extends FieldValues, Output>(
-  control: Control<Values, unknown, Output>,
+/**
+ * Reports a form's values, valid or not, after each change. `onChange` runs within the input event,
+ * so a keystroke renders the form once. Every field needs a default value.
+ */
+export function useFormChange<Values extends FieldValues>(
+  subscribe: UseFormSubscribe<Values>,
   onChange: ((values: Values) => void) | undefined,
 ): void {
-  const values = useWatch({ control }) as Values;
-  const [initialValues] = useState(values);
-  const reportChange = useEffectEvent((changedValues: Values) => onChange?.(changedValues));
+  const reportChange = useEffectEvent((values: Values) => onChange?.(values));
 
-  useEffect(() => {
-    if (values !== initialValues) {
-      reportChange(values);
-    }
-  }, [values, initialValues]);
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
+    [subscribe],
+  );
 }
