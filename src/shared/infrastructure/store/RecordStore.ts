@@ -122,7 +122,7 @@ export class RecordStore {
 
   /**
    * Saves a form. Only the fields that differ from `initial` are applied to the stored record, which
-   * a restore may have replaced while the form was open.
+   * a restore may have replaced while the form was open. A record that it deleted is brought back.
    */
   saveChanges<Name extends CachedCollectionName>(
     name: Name,
@@ -131,7 +131,11 @@ export class RecordStore {
   ): Promise<void> {
     return this.runTransaction(async transaction => {
       const current = (await this.findRecord(name, initial.id)) ?? initial;
-      transaction.saveRecord(name, { ...current, ...pickChangedFields(initial, fields) });
+      transaction.saveRecord(name, {
+        ...current,
+        deleted: false,
+        ...pickChangedFields(initial, fields),
+      });
     });
   }
 

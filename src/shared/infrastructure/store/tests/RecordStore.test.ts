@@ -56,6 +56,14 @@ test('a form that was opened before another change saves only its own', async ()
   });
 });
 
+test('a form brings back a record that was deleted while it was open', async () => {
+  const { store } = await createTestDependencies({ customers: [buildCustomer({ deleted: true })] });
+
+  await store.saveChanges('customers', buildCustomer(), { name: 'Dana Reyes' });
+
+  expect((await store.getRecord('customers', 'customer-1')).deleted).toBe(false);
+});
+
 test('the changes of silent transactions reach listeners as one', async () => {
   const { store } = await createTestDependencies();
   const listener = jest.fn();
