@@ -22,7 +22,7 @@ const OUTCOME_NOTICES: Record<Outcome, BillingNotice> = {
   restored: { tone: 'success', message: 'Your Pro subscription is restored.' },
   pending: {
     tone: 'info',
-    message: 'Your purchase is waiting for approval. Pro turns on once it goes through.',
+    message: 'Your purchase is waiting for approval or payment. Pro turns on once it goes through.',
   },
   cancelled: { tone: 'info', message: "Purchase cancelled. You haven't been charged." },
   nothingToRestore: {

@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { canAddDocument, FREE_DOCUMENT_LIMIT } from '../../../shared/domain/freeLimit';
+import { FREE_DOCUMENT_LIMIT, isAtFreeLimit } from '../../../shared/domain/freeLimit';
 import {
   Button,
   EmptyState,
@@ -41,7 +41,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
     );
   }
 
-  const isAtLimit = usage !== undefined && !canAddDocument(usage.documentCount, false);
+  const isAtLimit = usage !== undefined && isAtFreeLimit(usage.documentCount);
   return (
     <Screen
       header="close"

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { canAddDocument } from '../../domain/freeLimit';
+import { isAtFreeLimit } from '../../domain/freeLimit';
 import type { LocalState } from './LocalState';
 import type { RecordStore } from './RecordStore';
 
@@ -18,9 +18,8 @@ export const ENTITLEMENT_STATE: LocalState<Entitlement> = {
   defaultValue: { isPro: false, expiresAt: null, checkedAt: null },
 };
 
+/** The one rule behind new, duplicate, convert and undelete. Restore never applies it. */
 export async function isFreeLimitReached(store: RecordStore): Promise<boolean> {
   const { isPro } = await store.getState(ENTITLEMENT_STATE);
-  // With Pro the count does not matter, so New document need not wait for a long list to load.
-  const liveCount = isPro ? 0 : (await store.getDocumentIndex()).countLiveDocuments();
-  return !canAddDocument(liveCount, isPro);
+  return !isPro && isAtFreeLimit((await store.getDocumentIndex()).countLiveDocuments());
 }
