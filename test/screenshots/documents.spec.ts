@@ -11,6 +11,7 @@ import {
   buildQuote,
 } from '../support/builders';
 import { test } from './support/fixtures';
+import { pauseStorageReads } from './support/pauseStorageReads';
 
 const LONG_NAME = 'Featherstonehaugh-Cholmondeley Property Management Group LLC';
 
@@ -124,16 +125,12 @@ test('long text, deletion and recently deleted', async ({ page, openApp, capture
 test('loading and storage failures', async ({ page, openApp, captureScreen, consoleMonitor }) => {
   await openApp({ data: 'sample' });
   await page.getByText('1 quote waiting').waitFor();
-  const resumeReads = await page.evaluateHandle(() => window.brushbook.storage.readFaults.pause());
+  const failReads = await pauseStorageReads(page);
   await pressButton(page, /Q-0042/);
   await captureScreen('detail-loading');
-  await resumeReads.evaluate(resume => resume());
-  await pressButton(page, 'Back');
 
-  await page.evaluate(() =>
-    Object.assign(window.brushbook.storage.readFaults, { isFailing: true }),
-  );
-  await pressButton(page, /Q-0041/);
+  await failReads();
+  await page.getByText('Something went wrong').waitFor();
   await captureScreen('detail-error');
 
   await openApp();

@@ -7,6 +7,7 @@ import { DEFAULT_RATES } from '../../src/shared/domain/entities/rates';
 import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { buildBusiness, buildCustomer, buildLineItem, buildQuote } from '../support/builders';
 import { expect, test } from './support/fixtures';
+import { pauseStorageReads } from './support/pauseStorageReads';
 
 const ROOMS = ['Bedroom', 'Hallway'].map(name =>
   createMeasuredSection({
@@ -92,15 +93,12 @@ test('the editor while it loads, and after it fails', async ({ page, captureScre
   await launchWithRecords(page, { customers: [buildCustomer()], documents: [buildQuote()] });
   await pressFirstButton(page, /Q-0001/);
   await page.getByRole('button', { name: 'Duplicate' }).waitFor();
-  const resumeReads = await page.evaluateHandle(() => window.brushbook.storage.readFaults.pause());
+  const failReads = await pauseStorageReads(page);
   await pressFirstButton(page, 'Edit');
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await captureScreen('editor-loading');
 
-  await resumeReads.evaluate(resume => {
-    window.brushbook.storage.readFaults.isFailing = true;
-    resume();
-  });
+  await failReads();
   await page.getByText('Something went wrong').waitFor();
   await captureScreen('editor-error');
 

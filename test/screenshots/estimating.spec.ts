@@ -4,6 +4,7 @@ import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { pressButton } from '../e2e/support/pressButton';
 import { buildCustomer, buildQuote } from '../support/builders';
 import { expect, test } from './support/fixtures';
+import { pauseStorageReads } from './support/pauseStorageReads';
 
 async function fillFields(page: Page, fields: Record<string, string>): Promise<void> {
   for (const [name, text] of Object.entries(fields)) {
@@ -59,15 +60,12 @@ test('the preset picker while it loads, and after it fails', async ({
   });
   await pressButton(page, 'New Quote');
   await page.getByText('No lines yet').waitFor();
-  const resumeReads = await page.evaluateHandle(() => window.brushbook.storage.readFaults.pause());
+  const failReads = await pauseStorageReads(page);
   await pressButton(page, 'Add from preset');
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await captureScreen('estimating-picker-loading');
 
-  await resumeReads.evaluate(resume => {
-    window.brushbook.storage.readFaults.isFailing = true;
-    resume();
-  });
+  await failReads();
   await page.getByText('Something went wrong').waitFor();
   await captureScreen('estimating-picker-error');
 

@@ -66,7 +66,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
   return (
     <Screen
       title="Customers"
-      body="fixed"
+      body={customersQuery.data ? 'fixed' : 'scroll'}
       actions={
         <IconButton icon={Plus} label="New customer" variant="primary" onPress={addCustomer} />
       }

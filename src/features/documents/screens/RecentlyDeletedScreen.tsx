@@ -66,17 +66,14 @@ function DeletedListContent({ items }: { items: readonly DocumentListItem[] }): 
 
 const DeletedList = memo(DeletedListContent);
 
-/** While another screen covers this one, a write renders only this component. */
-function FocusedDeletedList(): ReactElement {
-  const { data, error, refetch } = useDocumentList();
-  const query = { data: useFocusedValue(data), error, refetch };
-  return <QueryView query={query}>{items => <DeletedList items={items} />}</QueryView>;
-}
-
 export function RecentlyDeletedScreen(): ReactElement {
+  const { data, error, refetch } = useDocumentList();
+  const items = useFocusedValue(data);
   return (
-    <Screen title="Recently deleted" body="fixed">
-      <FocusedDeletedList />
+    <Screen title="Recently deleted" body={items ? 'fixed' : 'scroll'}>
+      <QueryView query={{ data: items, error, refetch }}>
+        {loadedItems => <DeletedList items={loadedItems} />}
+      </QueryView>
     </Screen>
   );
 }
