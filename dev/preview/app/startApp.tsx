@@ -1,5 +1,6 @@
 import './patchTextInputState';
 import './preventClippedScrolling';
+import './reportMovedElements';
 import type { Root } from 'react-dom/client';
 import { z } from 'zod';
 import { App } from '../../../src/app/App';
