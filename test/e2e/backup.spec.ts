@@ -19,7 +19,7 @@ function readLogoSource(page: Page) {
 test('Check 11: a second phone that went through onboarding restores everything', async ({
   page,
   openApp,
-  openSecondPhone,
+  openOtherPhone,
   inboxUrl,
 }) => {
   test.slow();
@@ -49,7 +49,7 @@ test('Check 11: a second phone that went through onboarding restores everything'
     await createBackup(page);
   });
 
-  const second = await openSecondPhone();
+  const second = await openOtherPhone();
 
   await test.step('the second phone sets up another business, then restores', async () => {
     await second.getByRole('textbox', { name: 'Business name' }).fill('Typed In A Hurry');
@@ -92,14 +92,14 @@ test('Check 11: a second phone that went through onboarding restores everything'
 test("onboarding's Restore from a backup leads to the restored documents", async ({
   page,
   openApp,
-  openSecondPhone,
+  openOtherPhone,
   inboxUrl,
 }) => {
   const email = createEmail();
   await openApp({ data: 'sample' });
   await signIn(page, inboxUrl, email);
   await createBackup(page);
-  const second = await openSecondPhone();
+  const second = await openOtherPhone();
 
   await pressButton(second, 'Restore from a backup');
   await completeSignIn(second, inboxUrl, email);

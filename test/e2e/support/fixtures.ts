@@ -1,4 +1,10 @@
-import { test as base, expect, type ConsoleMessage, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type ConsoleMessage,
+  type Page,
+} from '@playwright/test';
 import type { LaunchOptions } from '../../../dev/preview/previewHandle';
 import type { SuiteOptions } from './createPlaywrightConfig';
 
@@ -21,8 +27,8 @@ interface Fixtures extends SuiteOptions {
   consoleMonitor: ConsoleMonitor;
   /** Opens the app in `page`: a new installation unless `data` is given. */
   openApp(options?: LaunchOptions): Promise<void>;
-  /** Opens the app in another browser profile, which shares no storage with `page`. */
-  openSecondPhone(options?: LaunchOptions): Promise<Page>;
+  /** Opens the app in a new browser profile, which shares its storage with no other page. */
+  openOtherPhone(options?: LaunchOptions): Promise<Page>;
 }
 
 /** Chromium logs each 4xx response, although the API's refusals are expected and handled. */
@@ -75,15 +81,17 @@ export const test = base.extend<Fixtures>({
 
   openApp: ({ page }, provide) => provide(options => launchApp(page, options)),
 
-  openSecondPhone: async ({ browser, consoleMonitor }, provide) => {
-    const context = await browser.newContext();
+  openOtherPhone: async ({ browser, consoleMonitor }, provide) => {
+    const contexts: BrowserContext[] = [];
     await provide(async options => {
+      const context = await browser.newContext();
+      contexts.push(context);
       const page = await context.newPage();
       consoleMonitor.watchPage(page);
       await launchApp(page, options);
       return page;
     });
-    await context.close();
+    await Promise.all(contexts.map(context => context.close()));
   },
 });
 
