@@ -42,6 +42,10 @@ async function openEditor(page: Page, quote: Document, customer = buildCustomer(
   await page.getByTestId('editor-total').waitFor();
 }
 
+async function readStoredValue(page: Page, key: string) {
+  return (await page.evaluate(keys => window.brushbook.storage.getMany(keys), [key]))[key];
+}
+
 test.beforeEach(({ openApp }) => openApp());
 
 test('a new quote', async ({ page, captureScreen }) => {
@@ -87,6 +91,46 @@ test('a filled quote', async ({ page, captureScreen }) => {
 
   await pressFirstButton(page, new RegExp(`^${BUILT_IN_CLAUSES[0]?.title}`));
   await captureScreen('editor-clause');
+});
+
+test('the job details', async ({ page, captureScreen }) => {
+  await openEditor(page, TWO_ROOM_QUOTE);
+  await pressFirstButton(page, /^Service address/);
+  await captureScreen('editor-service-address');
+
+  await pressFirstButton(page, 'Done');
+  await pressFirstButton(page, /^Issue/);
+  await captureScreen('editor-date');
+
+  await pressFirstButton(page, 'Jan 12, 2027');
+  await pressFirstButton(page, 'More actions');
+  await captureScreen('editor-menu');
+});
+
+test('a save that fails', async ({ page, captureScreen }) => {
+  await openEditor(page, TWO_ROOM_QUOTE);
+  await page.evaluate(() => (window.brushbook.storage.writeFaults.isFailing = true));
+  await page.getByLabel('Notes', { exact: true }).fill('Gate code 4412');
+  await pressFirstButton(page, 'Save draft');
+  await page.getByText(/Couldn't save/).waitFor();
+  await captureScreen('editor-save-failed');
+});
+
+test('an edit of a quote that changed meanwhile', async ({ page, captureScreen }) => {
+  await openEditor(page, buildQuote());
+  await page.getByLabel('Notes', { exact: true }).fill('Gate code 4412');
+  await expect.poll(() => readStoredValue(page, 'state/unsavedEdits')).toContain('Gate code');
+  for (const key of ['documents/quote-1', 'summaries/quote-1']) {
+    const json = await readStoredValue(page, key);
+    const newerJson = json!.replace('"updatedAt":"2027-01', '"updatedAt":"2027-02');
+    await page.evaluate(rows => window.brushbook.storage.setMany(rows), { [key]: newerJson });
+  }
+  await page.evaluate(() => window.brushbook.launchApp());
+
+  await pressFirstButton(page, 'Continue editing');
+  await pressFirstButton(page, 'Save draft');
+  await page.getByText('Replace the newer quote?').waitFor();
+  await captureScreen('editor-replace-question');
 });
 
 test('the editor while it loads, and after it fails', async ({ page, captureScreen }) => {

@@ -10,7 +10,7 @@ import { useOnboardingRestore } from '../hooks/useOnboardingRestore';
 import { ProgressCard } from './ProgressCard';
 import { StatusCard } from './StatusCard';
 
-const TITLE = 'Restore from a backup';
+const TITLE = 'Restore a backup';
 
 export function OnboardingRestoreView({ email }: { email: string }): ReactElement {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 import { type PressHandler, usePendingPress } from '../hooks/usePendingPress';
 import { useThemeColors } from '../hooks/useTheme';
 import { type Tone, TONES } from '../theme';
@@ -153,14 +153,21 @@ export function IconButton({
 
 /** Put up to four in a `flex-row flex-wrap gap-2` view. */
 export function ActionTile(props: ControlProps & { icon: IconComponent }): ReactElement {
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <PressTarget
       {...props}
       iconSize={20}
       tone="primary"
-      className="min-h-[62px] min-w-[22%] grow gap-1 rounded-2xl border border-border bg-card px-1 py-2"
+      className="min-h-[62px] grow gap-1 rounded-2xl border border-border bg-card px-1 py-2"
     >
-      <Text variant="secondary" weight="semibold" tone="default" className="text-center">
+      {/* Tiles grow from their content's width, so the minimum keeps them equally wide. */}
+      <Text
+        variant="secondary"
+        weight="semibold"
+        tone="default"
+        className={clsx('text-center', isNarrow ? 'min-w-[50px]' : 'min-w-[62px]')}
+      >
         {props.label}
       </Text>
     </PressTarget>

@@ -31,6 +31,8 @@ function ScrollBody({ scrollRef, bottomInset, children }: ScrollBodyProps): Reac
     <View ref={viewportRef} onLayout={revealActiveField} className="flex-1">
       <Animated.ScrollView
         ref={activeScrollRef}
+        // A hardware keyboard can then scroll a body that holds no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

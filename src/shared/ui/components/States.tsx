@@ -25,7 +25,7 @@ export function EmptyState({
   actions,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-4 px-3 py-8">
+    <View className="grow items-center justify-center gap-4 px-3 py-4">
       {illustration ?? (icon && <IconTile icon={icon} size="large" />)}
       <View className="gap-2">
         <Text role="heading" variant="heading" className="text-center">

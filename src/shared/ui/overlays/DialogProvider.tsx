@@ -1,10 +1,13 @@
 import { createContext, type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonVariant } from '../components/Button';
 import { Text } from '../components/Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { Overlay } from './Overlay';
+
+const SCREEN_MARGIN = 12;
 
 interface DialogText {
   title: string;
@@ -56,11 +59,18 @@ export function useDialog(): DialogApi {
 function Dialog({ request }: { request: DialogRequest }): ReactElement {
   const { title, message, options, cancelLabel = 'Cancel', onClose } = request;
   const cancel = (): void => onClose(null);
+  const insets = useSafeAreaInsets();
   useAnnouncement(title);
 
   return (
     <Overlay onRequestClose={cancel}>
-      <View className="flex-1 items-center justify-center px-5 py-12">
+      <View
+        className="flex-1 items-center justify-center px-5"
+        style={{
+          paddingTop: insets.top + SCREEN_MARGIN,
+          paddingBottom: insets.bottom + SCREEN_MARGIN,
+        }}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}

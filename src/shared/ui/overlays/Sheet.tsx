@@ -20,7 +20,7 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactElement
   return (
     <View
       onLayout={handleLayout}
-      className="gap-1 bg-background px-5 pt-2"
+      className="gap-2 bg-background px-5 pt-2"
       style={{ paddingBottom: FOOTER_PADDING + insets.bottom }}
     >
       {children}

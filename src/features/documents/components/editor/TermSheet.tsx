@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, FormTextField, IconButton, Sheet } from '../../../../shared/ui';
 import { validTermSchema, type TermFields } from '../../domain/editor/termsEdits';
 import { isDraftDirty, type TermDraft } from '../../domain/editor/unsavedEdit';
@@ -31,7 +32,15 @@ export function TermSheet(props: TermSheetProps): ReactElement {
       footer={<Button label="Save clause" onPress={handleSubmit(onSave)} />}
     >
       <FormTextField control={control} name="title" label="Title" />
-      <FormTextField control={control} name="body" label="Wording" multiline />
+      <FormTextField
+        control={control}
+        name="body"
+        label="Wording"
+        multiline
+        inputStyle={styles.body}
+      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 180 } });
