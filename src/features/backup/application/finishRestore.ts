@@ -94,7 +94,7 @@ async function mergeBatches(store: RecordStore, batches: RestoreBatch[]): Promis
     getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
     await yieldToEventLoop();
     if ((index + 1) % BATCHES_PER_REFRESH === 0) {
-      await store.publishSilentChanges();
+      await store.publishDeferredChanges();
     }
   }
 }
@@ -104,7 +104,7 @@ export async function finishRestore(
   { store, files }: StorageDependencies,
   batches: RestoreBatch[],
 ): Promise<RestoreSummary> {
-  await mergeBatches(store, batches).finally(() => store.publishSilentChanges());
+  await mergeBatches(store, batches).finally(() => store.publishDeferredChanges());
   const remoteDocuments = batches.flatMap(({ records }) => selectDocuments(records));
   await renumberDrafts(store, remoteDocuments);
   await undeleteReferencedCustomers(store);

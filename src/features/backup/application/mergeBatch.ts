@@ -15,7 +15,7 @@ export function mergeBatch<Name extends BatchedCollectionName>(
   store: RecordStore,
   { collection, records }: RestoreBatch<Name>,
 ): Promise<void> {
-  return store.runSilentTransaction(async transaction => {
+  return store.runDeferredTransaction(async transaction => {
     const ids = records.map(record => record.id);
     const localRecords = await store.findRecords(collection, ids);
     const localById = new Map(localRecords.map(record => [record.id, record]));

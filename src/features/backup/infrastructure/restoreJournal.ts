@@ -1,5 +1,7 @@
 import { splitIntoChunks } from '../../../shared/domain/chunks';
 import type { Collections, Records } from '../../../shared/domain/collections';
+import type { Document } from '../../../shared/domain/entities/document';
+import { compareStrings } from '../../../shared/domain/ordering';
 import type { AppFile, FileService } from '../../../shared/domain/services';
 import { decodeSnapshot } from '../domain/decodeSnapshot';
 import { SnapshotEncoder } from '../domain/SnapshotEncoder';
@@ -7,9 +9,9 @@ import { yieldToEventLoop } from '../domain/yieldToEventLoop';
 
 /**
  * Records per write, sized to take well under 100 ms without a JIT compiler. The order is that of
- * the restore: a record follows those that it refers to.
+ * the restore, which the painter can watch: a document arrives after its customer and payments.
  */
-const BATCH_SIZES = { customers: 200, clauses: 100, presets: 20, documents: 20, payments: 50 };
+const BATCH_SIZES = { customers: 200, clauses: 100, presets: 20, payments: 50, documents: 20 };
 
 export type BatchedCollectionName = keyof typeof BATCH_SIZES;
 
@@ -20,10 +22,17 @@ export interface RestoreBatch<Name extends BatchedCollectionName = BatchedCollec
   records: Records[Name][];
 }
 
+/** Puts each quote beside its invoices, so that a converted quote does not arrive as accepted. */
+function sortByJob(documents: readonly Document[]): Document[] {
+  const getJobId = (document: Document): string => document.sourceQuoteId ?? document.id;
+  return [...documents].sort((left, right) => compareStrings(getJobId(left), getJobId(right)));
+}
+
 export function splitIntoBatches(collections: Collections): RestoreBatch[] {
+  const sortedCollections = { ...collections, documents: sortByJob(collections.documents) };
   return BATCHED_COLLECTION_NAMES.flatMap(collection =>
     splitIntoChunks<Records[BatchedCollectionName]>(
-      collections[collection],
+      sortedCollections[collection],
       BATCH_SIZES[collection],
     ).map(records => ({ collection, records })),
   );

@@ -3,6 +3,7 @@ import {
   buildBusiness,
   buildContent,
   buildCustomer,
+  buildInvoice,
   buildPayment,
   buildQuote,
 } from '../../../../test/support/builders';
@@ -12,6 +13,7 @@ import { createBackup } from '../application/createBackup';
 import { PENDING_RESTORE_STATE, RESTORE_SUMMARY_STATE } from '../infrastructure/backupState';
 import {
   createPhone,
+  createTwoPhones,
   getMeta,
   launchPhone,
   listDocuments,
@@ -124,12 +126,29 @@ test('a document made after any failed write gets a number of its own, and is ba
 test('a restore that fails publishes the batches that it merged', async () => {
   const phone = await createCollidingPhone();
   const collections: string[] = [];
-  phone.store.subscribe(change => void collections.push(...change.collections));
+  phone.store.subscribe(change => {
+    collections.push(...change.collections);
+  });
   phone.storage.interruptAtWrite(3);
 
   await expect(restorePhone(phone)).rejects.toThrow('partly merged');
 
   expect(collections).toEqual(['business', 'rates', 'customers']);
+});
+
+test('a restore that stops after 20 documents shows those as converted and paid', async () => {
+  const quotes = buildQuotes('quote', 15).map(quote => ({ ...quote, status: 'accepted' as const }));
+  const invoices = quotes.map(({ id }) =>
+    buildInvoice({ id: `invoice-${id}`, number: id, status: 'sent', sourceQuoteId: id }),
+  );
+  const payments = invoices.map(({ id }) => buildPayment({ id, documentId: id, amount: 500 }));
+  const { second } = await createTwoPhones({ documents: [...quotes, ...invoices], payments });
+  second.storage.interruptAtWrite(4);
+
+  await expect(restorePhone(second)).rejects.toThrow('partly merged');
+
+  const statuses = (await second.store.getDocumentIndex()).listItems().map(item => item.status);
+  expect(statuses.sort()).toEqual([...Array(10).fill('converted'), ...Array(10).fill('paid')]);
 });
 
 test('a journal that cannot be written stops the restore before its first write', async () => {

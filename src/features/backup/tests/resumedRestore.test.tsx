@@ -4,7 +4,7 @@ import { buildQuote } from '../../../../test/support/builders';
 import { renderApp } from '../../../../test/support/renderApp';
 import { createTwoPhones, restorePhone } from './phones';
 
-/** Launches the app on an interrupted restore, and resolves with a function that lets it go on. */
+/** Launches the app on an interrupted restore. The returned function resumes the journal read. */
 async function launchDuringRestore() {
   const { second } = await createTwoPhones({ documents: [buildQuote()] });
   second.storage.interruptAtWrite(2);

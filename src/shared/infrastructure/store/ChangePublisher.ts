@@ -17,7 +17,7 @@ function mergeChanges(first: StoreChange, second: StoreChange): StoreChange {
   };
 }
 
-/** Tells the store's listeners what has changed. */
+/** Notifies the store's listeners of its changes. */
 export class ChangePublisher {
   private readonly listeners = new Set<StoreListener>();
   private deferredChange = NO_CHANGE;

@@ -122,7 +122,7 @@ export class RecordStore {
 
   /**
    * Saves a form. Only the fields that differ from `initial` are applied to the stored record, which
-   * a restore may have replaced while the form was open. A record that it deleted is brought back.
+   * a restore may have replaced while the form was open. A record that it deleted is undeleted.
    */
   saveChanges<Name extends CachedCollectionName>(
     name: Name,
@@ -151,13 +151,13 @@ export class RecordStore {
 
   /**
    * For the many steps of a long task. Listeners learn of its writes at the next
-   * `publishSilentChanges`, so that screens do not render after every step.
+   * `publishDeferredChanges`, so that screens do not render after every step.
    */
-  async runSilentTransaction(operation: Operation<void>): Promise<void> {
+  async runDeferredTransaction(operation: Operation<void>): Promise<void> {
     this.changes.defer((await this.commitOperation(operation)).change);
   }
 
-  publishSilentChanges(): Promise<void> {
+  publishDeferredChanges(): Promise<void> {
     return this.changes.publishDeferred();
   }
 

@@ -56,7 +56,7 @@ test('a form that was opened before another change saves only its own', async ()
   });
 });
 
-test('a form brings back a record that was deleted while it was open', async () => {
+test('a form undeletes a record that was deleted while it was open', async () => {
   const { store } = await createTestDependencies({ customers: [buildCustomer({ deleted: true })] });
 
   await store.saveChanges('customers', buildCustomer(), { name: 'Dana Reyes' });
@@ -64,18 +64,18 @@ test('a form brings back a record that was deleted while it was open', async () 
   expect((await store.getRecord('customers', 'customer-1')).deleted).toBe(false);
 });
 
-test('the changes of silent transactions reach listeners as one', async () => {
+test('the changes of deferred transactions reach listeners as one', async () => {
   const { store } = await createTestDependencies();
   const listener = jest.fn();
   store.subscribe(listener);
 
-  await store.runSilentTransaction(transaction =>
+  await store.runDeferredTransaction(transaction =>
     transaction.saveRecord('customers', buildCustomer()),
   );
-  await store.runSilentTransaction(transaction =>
+  await store.runDeferredTransaction(transaction =>
     transaction.saveRecord('documents', buildQuote()),
   );
-  await store.publishSilentChanges();
+  await store.publishDeferredChanges();
 
   expect(listener.mock.calls).toEqual([
     [{ collections: ['customers', 'documents'], stateIds: ['changeCount'] }],
