@@ -5,7 +5,7 @@ export function formatDocumentNumber(prefix: string, counter: number): string {
   return `${prefix}${String(counter).padStart(4, '0')}`;
 }
 
-/** "INV-0027" as people say it: "INV-27". */
+/** Removes the counter's leading zeros: "INV-0027" becomes "INV-27". */
 export function removeNumberPadding(number: string): string {
   return number.replace(/(^|\D)0+(?=\d+$)/, '$1');
 }

@@ -1,5 +1,5 @@
-// Letters whose stroke or ligature Unicode does not decompose.
-const SEARCH_REPLACEMENTS: Record<string, string> = {
+// Letters whose stroke or ligature Unicode does not decompose, and the keyboard's curly apostrophe.
+const REPLACEMENTS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
@@ -7,19 +7,22 @@ const SEARCH_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
+  '’': "'",
 };
 
-/**
- * Removes case, accents, extra spaces, and the punctuation that people leave out of a name or a
- * number. Apply it to both the query and the searched text.
- */
-export function normalizeSearchText(text: string): string {
+/** Removes case, accents and extra spaces, so that two spellings of one name are equal. */
+export function normalizeName(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036føłđıßæœ'’#-]/g, character => SEARCH_REPLACEMENTS[character] ?? '')
+    .replace(/[\u0300-\u036føłđıßæœ’]/g, character => REPLACEMENTS[character] ?? '')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Also removes the punctuation that a query often omits. Apply it to the query and to the text. */
+export function normalizeSearchText(text: string): string {
+  return normalizeName(text).replace(/['#-]/g, '');
 }
 
 /** Returns a test for normalized text that holds every word of `query`, in any order. */

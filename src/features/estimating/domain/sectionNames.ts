@@ -1,6 +1,6 @@
 import type { Preset } from '../../../shared/domain/entities/preset';
 import type { PresetCategory } from '../../../shared/domain/entities/presetCategory';
-import { normalizeSearchText } from '../../../shared/domain/text';
+import { normalizeName } from '../../../shared/domain/text';
 
 const ROOMS = ['Bedroom', 'Living room', 'Kitchen', 'Bathroom', 'Dining room', 'Hallway', 'Office'];
 
@@ -15,14 +15,10 @@ const CATEGORY_ROOMS: Partial<Record<PresetCategory, string[]>> = {
 
 /** Returns `name`, or the first unused name with a higher number: "Bedroom 2", "Unit 13". */
 export function createUniqueName(name: string, existingNames: readonly string[]): string {
-  const takenNames = new Set(existingNames.map(normalizeSearchText));
+  const takenNames = new Set(existingNames.map(normalizeName));
   const [, baseName = name, digits = '1'] = /^(.*) (\d{1,2})$/.exec(name) ?? [];
   let uniqueName = name;
-  for (
-    let number = Number(digits) + 1;
-    takenNames.has(normalizeSearchText(uniqueName));
-    number += 1
-  ) {
+  for (let number = Number(digits) + 1; takenNames.has(normalizeName(uniqueName)); number += 1) {
     uniqueName = `${baseName} ${number}`;
   }
   return uniqueName;

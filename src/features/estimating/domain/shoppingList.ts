@@ -2,7 +2,7 @@ import type { DocumentContent } from '../../../shared/domain/entities/document';
 import type { LineItem } from '../../../shared/domain/entities/lineItem';
 import { formatPaintDetails, formatQuantity } from '../../../shared/domain/lineItems';
 import { sumAmounts } from '../../../shared/domain/money';
-import { normalizeSearchText } from '../../../shared/domain/text';
+import { normalizeName } from '../../../shared/domain/text';
 
 const GALLONS_PER_BUCKET = 5;
 const GALLONS_PER_QUART = 0.25;
@@ -34,7 +34,7 @@ function createEntryKey(line: LineItem): string {
   const description = isPaintNamed(line) ? '' : line.description;
   return JSON.stringify(
     [line.unit, description, line.product, line.color, line.sheen].map(text =>
-      normalizeSearchText(text).replace(/ /g, ''),
+      normalizeName(text).replace(/ /g, ''),
     ),
   );
 }

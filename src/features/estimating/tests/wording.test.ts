@@ -64,6 +64,7 @@ describe('section names', () => {
     ['Bedroom', [' bedroom'], 'Bedroom 2'],
     ['Bedroom 2', ['Bedroom', 'Bedroom 2'], 'Bedroom 3'],
     ['Unit 12', ['Unit 12'], 'Unit 13'],
+    ['Unit 1-2', ['Unit 12'], 'Unit 1-2'],
   ])('"%s" beside %j becomes "%s"', (name, existingNames, expected) => {
     expect(createUniqueName(name, existingNames)).toBe(expected);
   });

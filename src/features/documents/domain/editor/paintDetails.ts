@@ -1,6 +1,6 @@
 import { lineItemSchema, type LineItem } from '../../../../shared/domain/entities/lineItem';
 import { formatPaintDetails } from '../../../../shared/domain/lineItems';
-import { normalizeSearchText } from '../../../../shared/domain/text';
+import { normalizeName } from '../../../../shared/domain/text';
 
 const MAX_RECENT_PAINT_COUNT = 12;
 
@@ -17,12 +17,12 @@ export function findMatchingPaintLines(
   lineItems: LineItem[],
   line: Pick<LineItem, 'id' | 'description'>,
 ): LineItem[] {
-  const description = normalizeSearchText(line.description);
+  const description = normalizeName(line.description);
   return lineItems.filter(
     other =>
       other.kind === 'paint' &&
       other.id !== line.id &&
-      normalizeSearchText(other.description) === description,
+      normalizeName(other.description) === description,
   );
 }
 
@@ -34,9 +34,9 @@ export function copyPaintToMatchingLines(lineItems: LineItem[], source: LineItem
 
 /** Returns the list with `paint` first, and without duplicates of it. */
 export function addRecentPaint(recentPaints: PaintDetails[], paint: PaintDetails): PaintDetails[] {
-  const label = normalizeSearchText(formatPaintDetails(paint));
+  const label = normalizeName(formatPaintDetails(paint));
   const otherPaints = recentPaints.filter(
-    other => normalizeSearchText(formatPaintDetails(other)) !== label,
+    other => normalizeName(formatPaintDetails(other)) !== label,
   );
   return [paintDetailsSchema.parse(paint), ...otherPaints].slice(0, MAX_RECENT_PAINT_COUNT);
 }
