@@ -102,7 +102,7 @@ test('the job details', async ({ page, captureScreen }) => {
   await pressFirstButton(page, /^Issue/);
   await captureScreen('editor-date');
 
-  await pressFirstButton(page, 'Jan 12, 2027');
+  await pressFirstButton(page, 'Done');
   await pressFirstButton(page, 'More actions');
   await captureScreen('editor-menu');
 });

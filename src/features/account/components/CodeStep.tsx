@@ -28,7 +28,7 @@ export function CodeStep({ form, request, onCodeRequested }: CodeStepProps): Rea
         label="Code"
         value={form.code}
         onChange={form.changeCode}
-        onSubmit={form.submit}
+        onSubmit={form.submitForm}
         error={form.fieldError}
         hint="It works for 10 minutes. Not there? Look in your spam folder."
         placeholder={'•'.repeat(CODE_LENGTH)}

@@ -21,7 +21,7 @@ export function EmailStep({ form }: { form: EmailForm }): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        onSubmit={form.submit}
+        onSubmit={form.submitForm}
       />
       {form.requestError ? <Notice tone="error" message={form.requestError} /> : null}
     </>

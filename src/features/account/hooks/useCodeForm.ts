@@ -17,7 +17,7 @@ export interface CodeForm {
   /** Submits as soon as `text` holds a complete code. */
   changeCode: (text: string) => void;
   clearCode: () => void;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 export function useCodeForm(email: string, onSignedIn: () => void): CodeForm {
@@ -31,7 +31,7 @@ export function useCodeForm(email: string, onSignedIn: () => void): CodeForm {
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (code: string) => signIn(dependencies, email, code),
   });
-  const submit = form.handleSubmit(({ code }) => {
+  const submitForm = form.handleSubmit(({ code }) => {
     if (!isPending) {
       mutate(code, { onSuccess: onSignedIn });
     }
@@ -48,7 +48,7 @@ export function useCodeForm(email: string, onSignedIn: () => void): CodeForm {
     reset();
     field.onChange(code);
     if (code.length === CODE_LENGTH) {
-      void submit();
+      void submitForm();
     }
   }
 
@@ -65,6 +65,6 @@ export function useCodeForm(email: string, onSignedIn: () => void): CodeForm {
     isPending,
     changeCode,
     clearCode,
-    submit,
+    submitForm,
   };
 }

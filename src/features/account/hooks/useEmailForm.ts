@@ -12,7 +12,7 @@ export interface EmailForm {
   isPending: boolean;
   /** A failure that the address did not cause. */
   requestError: string | undefined;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 export function useEmailForm(
@@ -41,7 +41,7 @@ export function useEmailForm(
       error && !hasErrorCode(error, 'validation_failed')
         ? getUserMessage(error, SEND_FAILURE_MESSAGE)
         : undefined,
-    submit: handleSubmit(({ email }) => {
+    submitForm: handleSubmit(({ email }) => {
       if (!isPending) {
         mutate(email);
       }

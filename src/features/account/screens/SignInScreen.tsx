@@ -20,7 +20,7 @@ function SignInSteps({ defaultEmail, onSignedIn }: SignInStepsProps): ReactEleme
   const [request, setRequest] = useState<CodeRequest | null>(null);
   const codeForm = useCodeForm(request?.email ?? '', onSignedIn);
   const emailForm = useEmailForm(defaultEmail, showCodeStep);
-  const { submit, isPending } = request ? codeForm : emailForm;
+  const { submitForm, isPending } = request ? codeForm : emailForm;
 
   function showCodeStep(nextRequest: CodeRequest): void {
     codeForm.clearCode();
@@ -31,7 +31,11 @@ function SignInSteps({ defaultEmail, onSignedIn }: SignInStepsProps): ReactEleme
     <Screen
       onBack={request ? () => setRequest(null) : undefined}
       bottomBar={
-        <Button label={request ? 'Sign in' : 'Send code'} onPress={submit} isLoading={isPending} />
+        <Button
+          label={request ? 'Sign in' : 'Send code'}
+          onPress={submitForm}
+          isLoading={isPending}
+        />
       }
     >
       {request ? (

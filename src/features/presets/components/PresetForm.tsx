@@ -36,7 +36,8 @@ export function PresetForm({ title, initialPreset, library }: PresetFormProps): 
   const { locale } = useDependencies();
   const { rates, currency } = library;
   const scrollRef = useScrollRef();
-  const { control, draft, setClauseIds, setDefaultInput, submit } = usePresetForm(initialPreset);
+  const { control, draft, setClauseIds, setDefaultInput, submitForm } =
+    usePresetForm(initialPreset);
   const [openSheet, setOpenSheet] = useState<'size' | 'terms' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -51,7 +52,7 @@ export function PresetForm({ title, initialPreset, library }: PresetFormProps): 
       bottomBar={
         <Button
           label={lineItems.length > 0 ? `Save preset · ${price}` : 'Save preset'}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -13,7 +13,7 @@ interface PresetFormState {
   draft: Preset;
   setClauseIds: (clauseIds: string[]) => void;
   setDefaultInput: (input: Preset['defaultInput']) => void;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 export function usePresetForm(preset: Preset): PresetFormState {
@@ -47,6 +47,6 @@ export function usePresetForm(preset: Preset): PresetFormState {
     draft,
     setClauseIds: ids => setValue('clauseIds', ids, { shouldDirty: true }),
     setDefaultInput: input => setValue('defaultInput', input, { shouldDirty: true }),
-    submit: handleSubmit(saveAndLeave),
+    submitForm: handleSubmit(saveAndLeave),
   };
 }

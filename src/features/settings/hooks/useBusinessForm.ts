@@ -19,7 +19,7 @@ export interface BusinessForm {
   logoChange: LogoChange;
   setLogoChange: (logoChange: LogoChange) => void;
   isDirty: boolean;
-  submit: (onSaved: () => unknown) => Promise<void>;
+  submitForm: (onSaved: () => unknown) => Promise<void>;
 }
 
 export function useBusinessForm(business: Business): BusinessForm {
@@ -50,6 +50,6 @@ export function useBusinessForm(business: Business): BusinessForm {
     logoChange,
     setLogoChange,
     isDirty: formState.isDirty || logoChange !== 'keep',
-    submit: onSaved => handleSubmit(fields => saveFields(fields, onSaved))(),
+    submitForm: onSaved => handleSubmit(fields => saveFields(fields, onSaved))(),
   };
 }

@@ -13,7 +13,7 @@ function BusinessSetup({ business }: { business: Business }): ReactElement {
   return (
     <Screen
       title={TITLE}
-      bottomBar={<Button label="Save" onPress={() => form.submit(leaveScreen)} />}
+      bottomBar={<Button label="Save" onPress={() => form.submitForm(leaveScreen)} />}
     >
       <BusinessFormFields form={form} />
     </Screen>

@@ -47,7 +47,7 @@ function Onboarding({ business }: { business: Business }): ReactElement {
           <Button
             label="Save and start"
             className="grow-[2]"
-            onPress={() => form.submit(openDocuments)}
+            onPress={() => form.submitForm(openDocuments)}
           />
         </View>
       }
