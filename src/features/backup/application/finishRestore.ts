@@ -89,11 +89,12 @@ function saveRevision(store: RecordStore, batches: RestoreBatch[]): Promise<Rest
 async function mergeBatches(store: RecordStore, batches: RestoreBatch[]): Promise<void> {
   for (const [index, batch] of batches.entries()) {
     await mergeBatch(store, batch);
-    // Sorting each batch into the list keeps the index from sorting all of them in one block.
-    (await store.getDocumentIndex()).listItems();
     getBackupActivity(store).reportProgress('restoring', 0.5 + (0.5 * index) / batches.length);
     await yieldToEventLoop();
     if ((index + 1) % BATCHES_PER_REFRESH === 0) {
+      // Sorting these batches into the list keeps the index from sorting all of them in one block.
+      (await store.getDocumentIndex()).listItems();
+      await yieldToEventLoop();
       await store.publishDeferredChanges();
     }
   }
