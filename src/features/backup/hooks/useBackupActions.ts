@@ -22,12 +22,13 @@ export function useBackupActions(): BackupActions {
   const dependencies = useDependencies();
   const navigation = useNavigation();
   const dialog = useDialog();
-  const { showToast, showError } = useToast();
+  const { showToast, showError, hideToast } = useToast();
   const chooseSettings = useSettingsChooser();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function runOperation(operation: () => Promise<void>, fallback: string): Promise<void> {
     setErrorMessage(null);
+    hideToast();
     try {
       await operation();
     } catch (error) {

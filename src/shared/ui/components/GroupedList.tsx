@@ -83,7 +83,7 @@ export function GroupedList<Item extends { id: string }>({
       keyExtractor={getItemId}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View className="pt-5">{emptyState}</View>}
       initialNumToRender={8}
       windowSize={WINDOW_SIZE}
       // Android would otherwise detach the header's search field, and its focus, when it scrolls.
