@@ -8,6 +8,7 @@ import { launchWithRecords } from '../e2e/support/launchWithRecords';
 import { buildBusiness, buildCustomer, buildLineItem, buildQuote } from '../support/builders';
 import { expect, test } from './support/fixtures';
 import { pauseStorageReads } from './support/pauseStorageReads';
+import { waitForStableDom } from './support/waitForStableDom';
 
 const ROOMS = ['Bedroom', 'Hallway'].map(name =>
   createMeasuredSection({
@@ -209,6 +210,8 @@ test('dragging a line reorders it', async ({ page, captureScreen }) => {
   const lineItems = ['Sand', 'Prime', 'Paint'].map(id => buildLineItem({ id, description: id }));
   await openEditor(page, buildQuote({ lineItems }));
   const handle = page.getByRole('button', { name: 'Reorder Sand' });
+  // react-native-sortables accepts a drag from 100 ms after the rows' layout.
+  await waitForStableDom(page);
 
   await handle.hover();
   const { x, y } = (await handle.boundingBox())!;

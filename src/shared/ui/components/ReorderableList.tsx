@@ -16,6 +16,9 @@ import type { ScrollRef } from './Screen';
 const MOVE_UP = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN = { name: 'moveDown', label: 'Move down' };
 
+/** A drag activates a frame after the touch. The default of 5 points cancels a quick one. */
+const MAX_ACTIVATION_OFFSET = 100;
+
 interface RowProps<Item> {
   item: Item;
   label: string;
@@ -120,6 +123,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
       scrollableRef={scrollRef}
       overDrag="none"
       dragActivationDelay={0}
+      dragActivationFailOffset={MAX_ACTIVATION_OFFSET}
       activeItemScale={1.02}
       inactiveItemOpacity={0.7}
       enableActiveItemSnap={false}
